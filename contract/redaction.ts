@@ -1,0 +1,22 @@
+const BLOCK = '█';
+const WORD = /[^\s\p{P}█]+/gu;
+
+/** A text's words in order, without those that are blacked out already. */
+export function wordsOf(text: string): string[] {
+  return text.match(WORD) ?? [];
+}
+
+/** Words with the same key are redacted together. */
+export function wordKey(word: string): string {
+  return word.normalize().toLowerCase();
+}
+
+/**
+ * Blacks out every word whose key is given. The bar hides a name's length, and
+ * never makes the text longer than its limit allows.
+ */
+export function blackOut(text: string, keys: ReadonlySet<string>): string {
+  return text.replace(WORD, word =>
+    keys.has(wordKey(word)) ? BLOCK.repeat(Math.min([...word].length, 3)) : word
+  );
+}
