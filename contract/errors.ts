@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   internal: 500,
   storageUnavailable: 503,
   mailUnavailable: 503,
+  pushUnavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

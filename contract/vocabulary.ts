@@ -87,6 +87,7 @@ export const MILESTONE_TYPES = [
   'noArrival',
   'noteCorrected',
   'allClear',
+  'drillGaveWay',
   'closed',
   'cancelled',
 ] as const;

@@ -1,0 +1,7 @@
+import schools from './001-schools';
+import emergencies from './002-emergencies';
+import records from './003-records';
+import readiness from './004-readiness';
+
+/** A file's format is how many of these it has run. Only ever append. */
+export const migrations: string[] = [schools, emergencies, records, readiness];

@@ -1,0 +1,158 @@
+import type { ServerParts } from '../parts';
+import { commitTogether, type Unit } from '../database/groupCommit';
+import { Refusal, notFound } from '../http/refusal';
+import { Draft } from './draft';
+import { followUp } from './rules/followUp';
+import { noticesOf } from './rules/notices';
+import { loadRescue, saveRescue } from './sql';
+
+/** How long receipts and "seen" wait for others to share their commit. */
+const PATIENCE_MS = 40;
+/** Emergencies changed in one turn of the event loop; new ones never wait. */
+const PER_TURN = 16;
+
+export interface Applied {
+  draft: Draft;
+  /** The rule said no, and the draft shows the state that it met. */
+  refusal?: Refusal;
+}
+
+interface Command {
+  rule(draft: Draft): void;
+  refusal?: Refusal;
+  resolve(applied: Applied): void;
+  reject(error: unknown): void;
+}
+
+interface Saved {
+  draft: Draft;
+  reply(): void;
+}
+
+export interface Queue {
+  /** `start` gives the new emergency, or an earlier one for a repeat. */
+  create(start: () => Draft): Promise<Draft>;
+  change(
+    emergencyId: string,
+    rule: Command['rule'],
+    pace?: 'urgent' | 'patient'
+  ): Promise<Applied>;
+  /** Saves all that waits. */
+  drain(): void;
+}
+
+type Parts = Pick<ServerParts, 'db' | 'clock' | 'rosters'>;
+
+export function openDraft(
+  { db, clock, rosters }: Parts,
+  emergencyId: string
+): Draft {
+  const rescue = loadRescue(db, emergencyId);
+  if (!rescue) throw notFound();
+  return new Draft(rescue, rosters.of(rescue.emergency.schoolId), clock.now());
+}
+
+/**
+ * Every change to an emergency passes through here, in order of arrival, which
+ * is what makes the first accept win. Those that arrive together share one
+ * load, one commit and one announcement.
+ */
+export function createQueue(
+  parts: Parts,
+  announce: (drafts: Draft[]) => void
+): Queue {
+  let creations: Unit<Saved>[] = [];
+  const waiting = new Map<string, Command[]>();
+  const ready = new Set<string>();
+  let turn: NodeJS.Immediate | undefined;
+  let patience: NodeJS.Timeout | undefined;
+
+  function save(draft: Draft): void {
+    followUp(draft);
+    saveRescue(parts.db, draft.rescue, draft.touched);
+  }
+
+  function apply(emergencyId: string, commands: Command[]): Saved {
+    const draft = openDraft(parts, emergencyId);
+    const notices = (): string => noticesOf(draft.rescue, draft.roster).join();
+    const before = notices();
+    for (const command of commands) {
+      try {
+        command.rule(draft);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        command.refusal = error;
+      }
+    }
+    if (notices() !== before) draft.summaryChanged = true;
+    save(draft);
+    return {
+      draft,
+      reply: () =>
+        commands.forEach(({ resolve, refusal }) => resolve({ draft, refusal })),
+    };
+  }
+
+  function takeTurn(): void {
+    turn = undefined;
+    const units = creations;
+    creations = [];
+    for (const id of [...ready].slice(0, PER_TURN)) {
+      const commands = waiting.get(id)!;
+      ready.delete(id);
+      waiting.delete(id);
+      units.push({
+        work: () => apply(id, commands),
+        failed: error => commands.forEach(({ reject }) => reject(error)),
+      });
+    }
+    if (ready.size) scheduleTurn();
+    if (!units.length) return;
+
+    const saved = commitTogether(parts.db, units);
+    saved.forEach(({ reply }) => reply());
+    announce(saved.map(({ draft }) => draft));
+  }
+
+  function scheduleTurn(): void {
+    turn ??= setImmediate(takeTurn);
+  }
+
+  function losePatience(): void {
+    clearTimeout(patience);
+    patience = undefined;
+    for (const id of waiting.keys()) ready.add(id);
+    scheduleTurn();
+  }
+
+  return {
+    create: start =>
+      new Promise((resolve, failed) => {
+        creations.push({
+          failed,
+          work() {
+            const draft = start();
+            save(draft);
+            return { draft, reply: () => resolve(draft) };
+          },
+        });
+        scheduleTurn();
+      }),
+    change: (emergencyId, rule, pace = 'urgent') =>
+      new Promise((resolve, reject) => {
+        const command = { rule, resolve, reject };
+        if (!waiting.get(emergencyId)?.push(command))
+          waiting.set(emergencyId, [command]);
+        if (pace === 'patient')
+          patience ??= setTimeout(losePatience, PATIENCE_MS);
+        else {
+          ready.add(emergencyId);
+          scheduleTurn();
+        }
+      }),
+    drain() {
+      losePatience();
+      while (ready.size || creations.length) takeTurn();
+    },
+  };
+}

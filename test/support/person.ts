@@ -1,0 +1,116 @@
+import { io } from 'socket.io-client';
+import { digest } from '@/server/accounts/sessions';
+
+/** One signed-in device, as the server sees it. */
+export class Person {
+  /** What the socket has heard, as `{ name, payload }`. */
+  events = [];
+
+  constructor(world, email?, token?) {
+    this.world = world;
+    this.email = email;
+    this.token = token;
+  }
+
+  get sessionId() {
+    return digest(this.token);
+  }
+
+  /** `call('POST /sites', { name })`. Text or bytes go as CSV. */
+  async call(line, body?) {
+    const [method, path] = line.split(' ');
+    const csv = typeof body === 'string' || ArrayBuffer.isView(body);
+    const response = await fetch(this.world.origin + path, {
+      method,
+      headers: {
+        'content-type': csv ? 'text/csv' : 'application/json',
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+      },
+      body: csv ? body : JSON.stringify(body),
+    });
+    const text = Buffer.from(await response.arrayBuffer()).toString();
+    const json = response.headers.get('content-type')?.includes('json');
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: json ? JSON.parse(text) : text,
+    };
+  }
+
+  /** Like `call`, but answers with the body, and fails unless it is a 2xx. */
+  async ok(line, body?) {
+    const reply = await this.call(line, body);
+    if (reply.status >= 300)
+      throw new Error(
+        `${line} answered ${reply.status}: ${JSON.stringify(reply.body)}`
+      );
+    return reply.body;
+  }
+
+  async loadMembership() {
+    this.member = (await this.ok('GET /me')).member;
+    this.id = this.member.id;
+  }
+
+  async registerDevice(body = {}) {
+    this.device = await this.ok('POST /devices', {
+      platform: 'android',
+      ...body,
+    });
+    return this.device;
+  }
+
+  connect() {
+    this.disconnect();
+    this.socket = io(this.world.origin, {
+      transports: ['websocket'],
+      forceNew: true,
+      reconnection: false,
+      extraHeaders: { authorization: `Bearer ${this.token}` },
+    });
+    this.socket.onAny((name, payload) =>
+      name === 'settled' ? payload() : this.events.push({ name, payload })
+    );
+    return new Promise((resolve, reject) => {
+      this.socket.once('connect', resolve).once('connect_error', reject);
+    });
+  }
+
+  disconnect() {
+    this.socket?.disconnect();
+  }
+
+  heard(name) {
+    return this.events
+      .filter(event => event.name === name)
+      .map(event => event.payload);
+  }
+
+  /** What the gateway was given for this person's devices. */
+  pushes(type = 'alarm') {
+    return this.world.push.sends
+      .filter(send => send.memberId === this.id && send.payload.type === type)
+      .map(send => send.payload);
+  }
+
+  raise(level = 'conscious', rest = {}) {
+    return this.ok('POST /emergencies', {
+      level,
+      siteId: this.member.mainSiteId,
+      ...rest,
+    });
+  }
+
+  /** `act(emergency, 'close', { outcome })`. */
+  act(emergency, action, body?) {
+    return this.ok(`POST /emergencies/${emergency.id}/${action}`, body);
+  }
+
+  attempt(emergency, action, body?) {
+    return this.call(`POST /emergencies/${emergency.id}/${action}`, body);
+  }
+
+  read(emergency) {
+    return this.ok(`GET /emergencies/${emergency.id}`);
+  }
+}
