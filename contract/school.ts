@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { id, instant } from './fields';
+import { id, instant, name, text, timeZone } from './fields';
+import { LIMITS } from './limits';
 
 export const schoolSchema = z.object({
   id,
@@ -11,3 +12,19 @@ export const schoolSchema = z.object({
   createdAt: instant,
 });
 export type School = z.infer<typeof schoolSchema>;
+
+export const newSchoolBody = z.object({
+  name,
+  siteName: name,
+  displayName: name,
+  timeZone,
+});
+
+export const schoolBody = z.object({ name, timeZone });
+
+export const joinBody = z.object({
+  inviteCode: text(LIMITS.name)
+    .overwrite(value => value.replace(/[\s\p{Pd}]/gu, '').toUpperCase())
+    .min(1, 'required'),
+  displayName: name,
+});

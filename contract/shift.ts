@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { clockTime, id } from './fields';
+import { clockTime, id, name } from './fields';
+import { memberIds } from './member';
 
 export const shiftSchema = z.object({
   id,
@@ -12,3 +13,15 @@ export const shiftSchema = z.object({
   end: clockTime,
 });
 export type Shift = z.infer<typeof shiftSchema>;
+
+export const shiftBody = z.object({
+  name,
+  siteId: id,
+  weekdays: shiftSchema.shape.weekdays
+    .min(1, 'required')
+    .overwrite(days => [...new Set(days)].sort()),
+  start: clockTime,
+  end: clockTime,
+  /** Everyone who works it. Left out, its people stay as they are. */
+  memberIds: memberIds.optional(),
+});

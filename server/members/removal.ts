@@ -1,0 +1,71 @@
+import type { Member, StaffMember } from '@/contract/member';
+import { activeMember, digest } from '../accounts/sessions';
+import { endAllSessions } from '../accounts/signOut';
+import { recordChange } from '../changeLog/recordChange';
+import type { ServerContext } from '../context';
+import type { Db } from '../database/db';
+import { requireAnotherAdministrator } from './lastAdministrator';
+
+function barKey(schoolId: string, email: string | null): string | null {
+  return email && digest(schoolId + email);
+}
+
+/** Holds even if they have since deleted their account and made another. */
+export function wasRemoved(db: Db, schoolId: string, email: string): boolean {
+  return !!db.get(
+    'SELECT 1 FROM members WHERE schoolId = ? AND barKey = ?',
+    schoolId,
+    barKey(schoolId, email)
+  );
+}
+
+export function removeMember(
+  ctx: ServerContext,
+  actor: Member,
+  person: StaffMember
+): void {
+  if (person.status === 'removed') return;
+  const { db } = ctx;
+  db.transaction(() => {
+    requireAnotherAdministrator(db, person);
+    db.run(
+      `UPDATE members SET status = 'removed', isAdmin = 0, barKey = ? WHERE id = ?`,
+      barKey(person.schoolId, person.email),
+      person.id
+    );
+    recordChange(ctx, actor, 'memberRemoved', { subject: person.displayName });
+    if (person.userId) endAllSessions(ctx, person.userId);
+  });
+}
+
+function statusOnReturn(
+  db: Db,
+  { email, userId }: StaffMember
+): StaffMember['status'] {
+  if (!email) return 'left';
+  // Someone who has joined another school in the meantime is only invited.
+  return userId && !activeMember(db, userId) ? 'active' : 'invited';
+}
+
+export function restoreMember(
+  ctx: ServerContext,
+  actor: Member,
+  person: StaffMember
+): StaffMember {
+  if (person.status !== 'removed') return person;
+  const { db } = ctx;
+  const status = statusOnReturn(db, person);
+  const active = status === 'active';
+  const userId = active ? person.userId : null;
+  db.transaction(() => {
+    db.run(
+      'UPDATE members SET status = ?, userId = ?, invitedEmail = ?, isNew = 0, barKey = NULL WHERE id = ?',
+      status,
+      userId,
+      active ? null : person.email,
+      person.id
+    );
+    recordChange(ctx, actor, 'memberRestored', { subject: person.displayName });
+  });
+  return { ...person, status, active, userId, isNew: false };
+}
