@@ -1,0 +1,21 @@
+import { seedDemoSchool } from './demo/seedDemoSchool';
+import { startMetro } from './metro';
+import { proxyToMetro } from './metroProxy';
+import { pageRoutes } from './page/routes';
+import { exitWith, runDevServer } from './runDevServer';
+
+async function main(): Promise<void> {
+  const { HOST, METRO_URL } = process.env;
+  const server = await runDevServer();
+  console.log('Preparing the app. The first time takes a minute or two.');
+  const [metroUrl] = await Promise.all([
+    METRO_URL ?? startMetro({ lan: HOST === '0.0.0.0' }),
+    seedDemoSchool(server),
+  ]);
+  server.pages.use(pageRoutes(server));
+  proxyToMetro(server, metroUrl);
+  console.log(`\nAidbell is ready. Open ${server.context.publicUrl()}`);
+  console.log('Ctrl-C stops it.');
+}
+
+main().catch(exitWith);
