@@ -38,6 +38,27 @@ export function changedDuties(before: Duties, after: Duties): DutyField[] {
   );
 }
 
+/** The coordinator role is not stored: it is a place in a group. */
+export function storedRoles({ roles }: Duties): string {
+  return JSON.stringify(roles.filter(role => role !== 'coordinator'));
+}
+
+/** Puts a person on their shifts and in their coordinator groups. */
+export function addPlaces(db: Db, memberId: string, duties: Duties): void {
+  for (const shiftId of duties.shiftIds)
+    db.run(
+      'INSERT INTO shiftAssignments (memberId, shiftId) VALUES (?, ?)',
+      memberId,
+      shiftId
+    );
+  for (const siteId of duties.coordinatorAt)
+    db.run(
+      'INSERT INTO coordinators (memberId, siteId) VALUES (?, ?)',
+      memberId,
+      siteId
+    );
+}
+
 export function saveDuties(
   db: Db,
   memberId: string,
@@ -46,17 +67,15 @@ export function saveDuties(
 ): void {
   db.run(
     'UPDATE members SET roles = ?, mainSiteId = ?, isNew = 0 WHERE id = ?',
-    JSON.stringify(after.roles.filter(role => role !== 'coordinator')),
+    storedRoles(after),
     after.mainSiteId,
     memberId
   );
-  for (const [field, table] of [
-    ['shiftIds', 'shiftAssignments'],
-    ['coordinatorAt', 'coordinators'],
-  ] as const) {
-    if (canonical(before[field]) === canonical(after[field])) continue;
-    db.run(`DELETE FROM ${table} WHERE memberId = ?`, memberId);
-    for (const id of after[field])
-      db.run(`INSERT INTO ${table} VALUES (?, ?)`, memberId, id);
-  }
+  const [had, has] = [before, after].map(duties =>
+    canonical([...duties.shiftIds, ...duties.coordinatorAt])
+  );
+  if (had === has) return;
+  db.run('DELETE FROM shiftAssignments WHERE memberId = ?', memberId);
+  db.run('DELETE FROM coordinators WHERE memberId = ?', memberId);
+  addPlaces(db, memberId, after);
 }

@@ -5,18 +5,29 @@ import { recordChange } from '../changeLog/recordChange';
 import type { ServerContext } from '../context';
 import type { Db } from '../database/db';
 import { requireAnotherAdministrator } from './lastAdministrator';
+import { findStaffMember } from './staff';
 
 function barKey(schoolId: string, email: string | null): string | null {
   return email && digest(schoolId + email);
 }
 
-/** Holds even if they have since deleted their account and made another. */
-export function wasRemoved(db: Db, schoolId: string, email: string): boolean {
-  return !!db.get(
-    'SELECT 1 FROM members WHERE schoolId = ? AND barKey = ?',
-    schoolId,
-    barKey(schoolId, email)
+/** Knows removed people by their address, even after they delete their account. */
+export function removedPeople(
+  db: Db,
+  schoolId: string
+): (email: string) => StaffMember | undefined {
+  const ids = new Map(
+    db
+      .all<{ id: string; barKey: string | null }>(
+        'SELECT id, barKey FROM members WHERE schoolId = ? AND barKey IS NOT NULL',
+        schoolId
+      )
+      .map(row => [row.barKey, row.id])
   );
+  return email => {
+    const id = ids.size && ids.get(barKey(schoolId, email));
+    return id ? findStaffMember(db, schoolId, id) : undefined;
+  };
 }
 
 export function removeMember(

@@ -25,8 +25,8 @@ export function memberRoutes(api: Api, ctx: ServerContext): void {
     return findStaffMember(db, schoolId, id);
   }
 
-  api.on('GET /members', ({ member }) => ({
-    rows: staffOf(db, member.schoolId),
+  api.on('GET /members', async ({ member }) => ({
+    rows: await staffOf(db, member.schoolId),
   }));
 
   api.on('PATCH /members/:id', ({ member, params, body }) =>

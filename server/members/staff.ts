@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { StaffMember } from '@/contract/member';
 import type { Db } from '../database/db';
 import { invalid, notFound } from '../http/refusal';
@@ -9,15 +10,19 @@ interface StaffRow extends MemberRow {
   coordinatorAt: string;
 }
 
-function select(db: Db, where: string, ...params: unknown[]): StaffMember[] {
+const PEOPLE_PER_TURN = 400;
+
+function load(db: Db, schoolId: string, memberIds: string[]): StaffMember[] {
   return db
     .all<StaffRow>(
       `SELECT ${MEMBER_COLUMNS}, coalesce(users.email, invitedEmail) AS email,
          (SELECT json_group_array(shiftId) FROM shiftAssignments WHERE memberId = members.id) AS shiftIds,
          (SELECT json_group_array(siteId) FROM coordinators WHERE memberId = members.id) AS coordinatorAt
-       FROM members LEFT JOIN users ON users.id = userId
-       WHERE status <> 'left' AND ${where}`,
-      ...params
+       FROM json_each(?) CROSS JOIN members ON members.id = value
+       LEFT JOIN users ON users.id = userId
+       WHERE schoolId = ? AND status <> 'left'`,
+      JSON.stringify(memberIds),
+      schoolId
     )
     .map(row =>
       Object.assign(toMember(row), {
@@ -29,8 +34,24 @@ function select(db: Db, where: string, ...params: unknown[]): StaffMember[] {
     );
 }
 
-export function staffOf(db: Db, schoolId: string): StaffMember[] {
-  return select(db, 'schoolId = ? ORDER BY members.rowid', schoolId);
+/** Pauses between batches, so that a large school holds up no alarm. */
+export async function staffOf(
+  db: Db,
+  schoolId: string,
+  pause: () => unknown = nextTurn
+): Promise<StaffMember[]> {
+  const ids = db
+    .all<{ id: string }>(
+      'SELECT id FROM members WHERE schoolId = ? ORDER BY rowid',
+      schoolId
+    )
+    .map(({ id }) => id);
+  const staff: StaffMember[] = [];
+  for (let at = 0; at < ids.length; at += PEOPLE_PER_TURN) {
+    if (at) await pause();
+    staff.push(...load(db, schoolId, ids.slice(at, at + PEOPLE_PER_TURN)));
+  }
+  return staff;
 }
 
 export function findStaffMember(
@@ -38,7 +59,7 @@ export function findStaffMember(
   schoolId: string,
   id: string
 ): StaffMember {
-  const [person] = select(db, 'schoolId = ? AND members.id = ?', schoolId, id);
+  const [person] = load(db, schoolId, [id]);
   if (!person) throw notFound();
   return person;
 }
@@ -49,11 +70,8 @@ export function chosenStaff(
   schoolId: string,
   memberIds: string[]
 ): StaffMember[] {
-  const people = select(
-    db,
-    `+schoolId = ? AND status <> 'removed' AND members.id IN (SELECT value FROM json_each(?))`,
-    schoolId,
-    JSON.stringify(memberIds)
+  const people = load(db, schoolId, memberIds).filter(
+    person => person.status !== 'removed'
   );
   if (people.length < memberIds.length) throw invalid({ memberIds: 'unknown' });
   return people;

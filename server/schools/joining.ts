@@ -4,7 +4,7 @@ import { DEFAULT_RETENTION_MONTHS } from '@/contract/limits';
 import type { ServerContext } from '../context';
 import type { Db } from '../database/db';
 import { Refusal, notFound } from '../http/refusal';
-import { wasRemoved } from '../members/removal';
+import { removedPeople } from '../members/removal';
 import { openSitesOf } from '../sites/find';
 import { blankSite, saveSite } from '../sites/save';
 import { newInviteCode, schoolWithCode } from './inviteCode';
@@ -65,7 +65,7 @@ function takeUp(
     userId
   );
   db.run(
-    `UPDATE members SET status = 'active', userId = ?, invitedEmail = NULL,
+    `UPDATE members SET status = 'active', joined = 1, userId = ?, invitedEmail = NULL,
        displayName = coalesce(?, displayName) WHERE id = ?`,
     userId,
     displayName,
@@ -101,7 +101,7 @@ export function joinByCode(
   const { db } = ctx;
   const schoolId = schoolWithCode(db, inviteCode);
   if (!schoolId) throw new Refusal('inviteNotValid', 'Code not valid');
-  if (wasRemoved(db, schoolId, emailOf(db, userId))) {
+  if (removedPeople(db, schoolId)(emailOf(db, userId))) {
     throw new Refusal(
       'removed',
       'You were removed from this school. Only an administrator can restore you.'

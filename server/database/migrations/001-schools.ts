@@ -47,6 +47,7 @@ CREATE TABLE members (
   schoolId TEXT NOT NULL REFERENCES schools,
   userId TEXT REFERENCES users ON DELETE SET NULL,
   invitedEmail TEXT, -- until an imported person confirms
+  joined INTEGER NOT NULL DEFAULT 1 CHECK (joined IN (0, 1)), -- ever
   barKey TEXT, -- a hash of a removed member's address, which outlasts their account
   status TEXT NOT NULL CHECK (status IN ('active', 'invited', 'removed', 'left')),
   displayName TEXT NOT NULL CHECK (displayName <> ''),
