@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ROLE_ICONS, SPACE } from '@/constants/theme';
+import type { Emergency } from '@/contract/emergency';
+import { Button } from '../Button';
+import { Muted } from '../Muted';
+import { RoundIcon } from '../RoundIcon';
+import { Tag } from '../Tag';
+import { respondersOf, STATE_LOOKS } from './responders';
+
+const SHOWN_AT_FIRST = 12;
+
+/** Everyone who was alerted, those who are coming first. */
+export function ResponderList({
+  emergency,
+}: {
+  emergency: Emergency;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [expanded, setExpanded] = useState(false);
+  const people = respondersOf(emergency);
+  if (people.length === 0)
+    return <Muted>{t('emergency.responders.nobody')}</Muted>;
+
+  const shown = expanded ? people : people.slice(0, SHOWN_AT_FIRST);
+  return (
+    <>
+      <View
+        role="list"
+        aria-label={t('emergency.responders.title')}
+        style={styles.list}
+      >
+        {shown.map(({ memberId, memberName, role, state }) => {
+          const inCharge = memberId === emergency.handlerId;
+          return (
+            <View key={memberId} role="listitem" style={styles.row}>
+              <RoundIcon
+                icon={ROLE_ICONS[role]}
+                tone={inCharge ? 'success' : 'neutral'}
+                solid={inCharge}
+                size={36}
+              />
+              <View style={styles.who}>
+                <Text variant="titleSmall">{memberName}</Text>
+                <Muted variant="bodySmall">
+                  {inCharge && `${t('emergency.responders.inCharge')} · `}
+                  {t(`vocabulary.role.${role}`)}
+                </Muted>
+              </View>
+              <View>
+                <Tag
+                  {...STATE_LOOKS[state]}
+                  label={t(`vocabulary.alertState.${state}`)}
+                />
+              </View>
+            </View>
+          );
+        })}
+      </View>
+      {shown.length < people.length && (
+        <Button mode="text" onPress={() => setExpanded(true)}>
+          {t('emergency.responders.showAll', { total: people.length })}
+        </Button>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  who: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SPACE, useAppTheme } from '@/constants/theme';
+import type { Emergency } from '@/contract/emergency';
+import { useFormat } from '@/hooks/useFormat';
+import { Muted } from '../Muted';
+import { RoundIcon } from '../RoundIcon';
+import { timelineEntries } from './timelineEntries';
+
+export function Timeline({
+  emergency,
+}: {
+  emergency: Emergency;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const format = useFormat();
+  const entries = timelineEntries(emergency, t);
+  return (
+    <View role="list" aria-label={t('emergency.timeline.title')}>
+      {entries.map(({ id, at, title, who, detail, icon, tone }, index) => {
+        const continues = index < entries.length - 1;
+        return (
+          <View key={id} role="listitem" style={styles.entry}>
+            <View style={styles.rail}>
+              <RoundIcon icon={icon} tone={tone} size={32} />
+              {continues && (
+                <View
+                  style={[
+                    styles.line,
+                    { backgroundColor: colors.outlineVariant },
+                  ]}
+                />
+              )}
+            </View>
+            <View style={[styles.words, continues && styles.spaced]}>
+              <Text variant="titleSmall">{title}</Text>
+              {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
+              {who ? <Muted variant="bodySmall">{who}</Muted> : null}
+            </View>
+            <Muted style={styles.time}>{format.time(at)}</Muted>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: SPACE.md },
+  rail: { alignItems: 'center' },
+  line: { flexGrow: 1, width: 2, minHeight: SPACE.md },
+  words: { flex: 1 },
+  spaced: { paddingBottom: SPACE.md },
+  time: { fontVariant: ['tabular-nums'] },
+});
