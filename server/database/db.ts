@@ -1,4 +1,4 @@
-import Sqlite, { type Database, type Statement } from 'better-sqlite3';
+import type { Database, Statement } from 'better-sqlite3';
 
 /** Plain SQL, with each statement prepared once. */
 export interface Db {
@@ -35,8 +35,7 @@ export function createDb(connection: Database): Db {
 
 /** The disk or the file is at fault, not the request. */
 export function isStorageFault(error: unknown): boolean {
-  return (
-    error instanceof Sqlite.SqliteError &&
-    /^SQLITE_(FULL|READONLY|IOERR|CANTOPEN|BUSY|CORRUPT)/.test(error.code)
+  return /^SQLITE_(FULL|READONLY|IOERR|CANTOPEN|BUSY|CORRUPT)/.test(
+    (error as NodeJS.ErrnoException | null)?.code ?? ''
   );
 }

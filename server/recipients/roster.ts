@@ -25,7 +25,7 @@ export interface Rosters {
 function loadStaff(db: Db, schoolId: string): Omit<Roster, 'timeZone'> {
   const everyone = db
     .all<MemberRow>(
-      `SELECT ${MEMBER_COLUMNS} FROM members WHERE schoolId = ? ORDER BY id`,
+      `SELECT ${MEMBER_COLUMNS} FROM members WHERE schoolId = ? AND joined ORDER BY id`,
       schoolId
     )
     .map((row): Staffer =>
@@ -40,7 +40,7 @@ function loadStaff(db: Db, schoolId: string): Omit<Roster, 'timeZone'> {
     memberId: string;
     shiftId: string;
   }>(
-    'SELECT memberId, shiftId FROM members JOIN shiftAssignments ON memberId = id WHERE schoolId = ?',
+    'SELECT memberId, shiftId FROM members JOIN shiftAssignments ON memberId = id WHERE schoolId = ? AND joined',
     schoolId
   )) {
     byId.get(memberId)!.shifts.push(shifts.get(shiftId)!);
@@ -49,7 +49,7 @@ function loadStaff(db: Db, schoolId: string): Omit<Roster, 'timeZone'> {
     memberId: string;
     siteId: string;
   }>(
-    'SELECT memberId, siteId FROM members JOIN coordinators ON memberId = id WHERE schoolId = ?',
+    'SELECT memberId, siteId FROM members JOIN coordinators ON memberId = id WHERE schoolId = ? AND joined',
     schoolId
   )) {
     byId.get(memberId)!.coordinatorAt.push(siteId);

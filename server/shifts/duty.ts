@@ -1,6 +1,9 @@
 import { DateTime } from 'luxon';
 import type { Shift } from '@/contract/shift';
 
+const MINUTE_MS = 60_000;
+const DAY_MINUTES = 24 * 60;
+
 export type ShiftRule = Pick<Shift, 'weekdays' | 'start' | 'end'>;
 
 /** What the clock on the school's wall shows. Monday is 1. */
@@ -34,28 +37,36 @@ export function covers(
   return started || (weekdays.includes(yesterday) && time < end);
 }
 
+function minutesUntil(time: string, from: string): number {
+  const [later, earlier] = [time, from].map(
+    text => Number(text.slice(0, 2)) * 60 + Number(text.slice(3))
+  );
+  return (later - earlier + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
+}
+
 /** The next instant at which one of these shifts starts or stops covering. */
 export function nextDutyChange(
   rules: ShiftRule[],
   instant: number,
   timeZone: string
 ): number | null {
-  const covering = (at: number): string => {
-    const wall = wallTime(at, timeZone);
-    return rules.map(rule => covers(rule, wall)).join();
-  };
-  const present = covering(instant);
-  const today = DateTime.fromMillis(instant, { zone: timeZone }).startOf('day');
-  const edges = [
-    ...new Set(rules.flatMap(({ start, end }) => [start, end])),
-  ].sort();
+  const edges = rules.flatMap(({ start, end }) => [start, end]);
+  let at = instant - (instant % MINUTE_MS);
+  let wall = wallTime(at, timeZone);
+  const present = rules.map(rule => covers(rule, wall));
 
-  for (let days = 0; days <= 7; days++) {
-    for (const edge of edges) {
-      const [hour, minute] = edge.split(':').map(Number);
-      const at = today.plus({ days }).set({ hour, minute }).toMillis();
-      if (at > instant && covering(at) !== present) return at;
+  while (edges.length && at < instant + 8 * DAY_MINUTES * MINUTE_MS) {
+    const from = wall.time;
+    let step = Math.min(...edges.map(edge => minutesUntil(edge, from)));
+    wall = wallTime(at + step * MINUTE_MS, timeZone);
+    // The clocks change on the way, which may itself start or end a shift.
+    while (step > 1 && minutesUntil(wall.time, from) !== step) {
+      step = Math.ceil(step / 2);
+      wall = wallTime(at + step * MINUTE_MS, timeZone);
     }
+    at += step * MINUTE_MS;
+    if (rules.some((rule, index) => covers(rule, wall) !== present[index]))
+      return at;
   }
   return null;
 }

@@ -2,9 +2,20 @@ import type { Notice } from '@/contract/emergency';
 import { isActive } from '@/contract/rescueRules';
 import type { JobKind, Tier } from '@/contract/vocabulary';
 import type { Roster } from '../../recipients/roster';
-import type { Rescue } from '../record';
+import type { CallOutRow, Rescue } from '../record';
 import { alertsOf, noneCanCome, openCallOuts } from './callOuts';
 import { openJobs } from './jobs';
+
+/** Administrators who were alerted because of it do not change the answer. */
+function hasGoneUnanswered(rescue: Rescue, callOut: CallOutRow): boolean {
+  const firstCalled = alertsOf(rescue, callOut).filter(
+    alert => alert.role !== 'administrator' || callOut.tier === 'administrators'
+  );
+  return (
+    callOut.tier !== 'nobody' &&
+    (callOut.resendDueAt === null || noneCanCome(firstCalled))
+  );
+}
 
 /** What the people at the scene must know about the help that is not coming. */
 export function noticesOf(rescue: Rescue, roster: Roster): Notice[] {
@@ -14,11 +25,6 @@ export function noticesOf(rescue: Rescue, roster: Roster): Notice[] {
   );
   const wentTo = (tier: Tier): boolean =>
     calls.some(callOut => callOut.tier === tier);
-  const unanswered = calls.some(
-    callOut =>
-      callOut.tier !== 'nobody' &&
-      (callOut.resendDueAt === null || noneCanCome(alertsOf(rescue, callOut)))
-  );
 
   function jobNotice(
     kind: JobKind,
@@ -38,7 +44,8 @@ export function noticesOf(rescue: Rescue, roster: Roster): Notice[] {
 
   const notices: (Notice | false)[] = [
     wentTo('nobody') && 'nobodyAlerted',
-    unanswered && 'nobodyAnswered',
+    calls.some(callOut => hasGoneUnanswered(rescue, callOut)) &&
+      'nobodyAnswered',
     wentTo('administrators') && 'noResponderOnDuty',
     jobNotice('aed', 'noAedOfficer', 'sendForAed'),
     jobNotice('firstAid', 'noFirstAider', 'sendForFirstAider'),
