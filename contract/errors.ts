@@ -1,5 +1,6 @@
-import type { Emergency } from './emergency';
-import type { FieldProblem } from './fields';
+import * as z from 'zod';
+import { emergencySchema } from './emergency';
+import { FIELD_PROBLEMS, instant } from './fields';
 
 /** Every refusal, with its HTTP status. */
 export const ERROR_STATUS = {
@@ -28,14 +29,21 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export interface ErrorDetails {
-  fields?: Record<string, FieldProblem>;
+const detailsSchema = z.object({
+  fields: z.record(z.string(), z.enum(FIELD_PROBLEMS)).optional(),
   /** With `expired`, so that the app can correct its clock and resend. */
-  serverTime?: string;
+  serverTime: instant.optional(),
   /** With a 409 about an emergency: its present state. */
-  emergency?: Emergency;
-}
+  emergency: emergencySchema.optional(),
+});
+export type ErrorDetails = z.infer<typeof detailsSchema>;
 
-export interface ErrorBody {
-  error: { code: ErrorCode; message: string } & ErrorDetails;
-}
+export const errorSchema = z
+  .object({
+    error: detailsSchema.extend({
+      code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+      message: z.string(),
+    }),
+  })
+  .meta({ id: 'Error' });
+export type ErrorBody = z.infer<typeof errorSchema>;
