@@ -1,8 +1,7 @@
 import type { MemberEdit, StaffMember } from '@/contract/member';
 import { ROLES } from '@/contract/vocabulary';
-import type { Db } from '../database/db';
 
-const DUTY_FIELDS = ['roles', 'mainSiteId', 'shiftIds'] as const;
+export const DUTY_FIELDS = ['roles', 'mainSiteId', 'shiftIds'] as const;
 export type DutyField = (typeof DUTY_FIELDS)[number];
 
 /** What decides when and where a person is alerted. */
@@ -36,46 +35,4 @@ export function changedDuties(before: Duties, after: Duties): DutyField[] {
   return DUTY_FIELDS.filter(
     field => canonical(before[field]) !== canonical(after[field])
   );
-}
-
-/** The coordinator role is not stored: it is a place in a group. */
-export function storedRoles({ roles }: Duties): string {
-  return JSON.stringify(roles.filter(role => role !== 'coordinator'));
-}
-
-/** Puts a person on their shifts and in their coordinator groups. */
-export function addPlaces(db: Db, memberId: string, duties: Duties): void {
-  for (const shiftId of duties.shiftIds)
-    db.run(
-      'INSERT INTO shiftAssignments (memberId, shiftId) VALUES (?, ?)',
-      memberId,
-      shiftId
-    );
-  for (const siteId of duties.coordinatorAt)
-    db.run(
-      'INSERT INTO coordinators (memberId, siteId) VALUES (?, ?)',
-      memberId,
-      siteId
-    );
-}
-
-export function saveDuties(
-  db: Db,
-  memberId: string,
-  before: Duties,
-  after: Duties
-): void {
-  db.run(
-    'UPDATE members SET roles = ?, mainSiteId = ?, isNew = 0 WHERE id = ?',
-    storedRoles(after),
-    after.mainSiteId,
-    memberId
-  );
-  const [had, has] = [before, after].map(duties =>
-    canonical([...duties.shiftIds, ...duties.coordinatorAt])
-  );
-  if (had === has) return;
-  db.run('DELETE FROM shiftAssignments WHERE memberId = ?', memberId);
-  db.run('DELETE FROM coordinators WHERE memberId = ?', memberId);
-  addPlaces(db, memberId, after);
 }

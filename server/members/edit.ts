@@ -6,12 +6,14 @@ import { Refusal } from '../http/refusal';
 import { shiftsOf } from '../shifts/rows';
 import { sitesOf } from '../sites/rows';
 import {
+  DUTY_FIELDS,
   changedDuties,
   editDuties,
-  saveDuties,
+  type Duties,
   type DutyField,
 } from './duties';
 import { requireAnotherAdministrator } from './lastAdministrator';
+import { saveDuties } from './saveDuties';
 
 const ACTIONS: Record<DutyField, ChangeAction> = {
   roles: 'rolesSet',
@@ -19,72 +21,94 @@ const ACTIONS: Record<DutyField, ChangeAction> = {
   shiftIds: 'shiftsSet',
 };
 
-interface Made {
-  action: ChangeAction;
-  values: string[];
-}
-
-function editOne(
+function setAdministrator(
   ctx: ServerContext,
   actor: Member,
   person: StaffMember,
-  edit: MemberEdit
-): Made[] {
-  if (person.status === 'removed')
-    throw new Refusal('conflict', 'Restore this member before editing them.');
-  const { isAdmin = person.isAdmin } = edit;
-  if (isAdmin !== person.isAdmin) {
-    requireAnotherAdministrator(ctx.db, person);
-    ctx.db.run(
-      'UPDATE members SET isAdmin = ? WHERE id = ?',
-      Number(isAdmin),
-      person.id
-    );
-    recordChange(ctx, actor, isAdmin ? 'adminGranted' : 'adminRevoked', {
-      subject: person.displayName,
-    });
-  }
-
-  const duties = editDuties(person, edit);
-  const made = changedDuties(person, duties).map((field): Made => ({
-    action: ACTIONS[field],
-    values: [duties[field]].flat(),
-  }));
-  if (person.isNew) made.unshift({ action: 'memberConfirmed', values: [] });
-  if (made.length) saveDuties(ctx.db, person.id, person, duties);
-  return made;
+  isAdmin = person.isAdmin
+): void {
+  if (isAdmin === person.isAdmin) return;
+  requireAnotherAdministrator(ctx.db, person);
+  ctx.db.run(
+    'UPDATE members SET isAdmin = ? WHERE id = ?',
+    Number(isAdmin),
+    person.id
+  );
+  recordChange(ctx, actor, isAdmin ? 'adminGranted' : 'adminRevoked', {
+    subject: person.displayName,
+  });
 }
 
-/** Edits all of these people or none. The change log sums up an edit of many. */
+interface Edited {
+  before: StaffMember;
+  after: Duties;
+  fields: DutyField[];
+}
+
+/** The change log names one person and what they got, and only counts many. */
+function recordEdits(ctx: ServerContext, actor: Member, edits: Edited[]): void {
+  const names = new Map(
+    [
+      ...sitesOf(ctx.db, actor.schoolId),
+      ...shiftsOf(ctx.db, actor.schoolId),
+    ].map(({ id, name }) => [id, name])
+  );
+
+  function record(
+    action: ChangeAction,
+    [first, ...others]: Edited[],
+    field?: DutyField
+  ): void {
+    if (!first) return;
+    const values =
+      field &&
+      [first.after[field]].flat().map(value => names.get(value) ?? value);
+    recordChange(
+      ctx,
+      actor,
+      action,
+      others.length
+        ? { count: others.length + 1 }
+        : { subject: first.before.displayName, values }
+    );
+  }
+
+  record(
+    'memberConfirmed',
+    edits.filter(({ before }) => before.isNew)
+  );
+  for (const field of DUTY_FIELDS) {
+    record(
+      ACTIONS[field],
+      edits.filter(({ fields }) => fields.includes(field)),
+      field
+    );
+  }
+}
+
+/** Edits all of these people or none, and confirms the new ones among them. */
 export function editMembers(
   ctx: ServerContext,
   actor: Member,
   people: StaffMember[],
   editFor: (person: StaffMember) => MemberEdit
 ): void {
-  const { db } = ctx;
-  db.transaction(() => {
-    const made = people.flatMap(person =>
-      editOne(ctx, actor, person, editFor(person))
-    );
-    if (people.length > 1) {
-      for (const action of new Set(made.map(change => change.action))) {
-        recordChange(ctx, actor, action, {
-          count: made.filter(change => change.action === action).length,
-        });
-      }
-      return;
-    }
-    const names = new Map(
-      [...sitesOf(db, actor.schoolId), ...shiftsOf(db, actor.schoolId)].map(
-        ({ id, name }) => [id, name]
-      )
-    );
-    for (const { action, values } of made) {
-      recordChange(ctx, actor, action, {
-        subject: people[0].displayName,
-        values: values.map(value => names.get(value) ?? value),
-      });
-    }
+  ctx.db.transaction(() => {
+    const edits = people.flatMap(before => {
+      if (before.status === 'removed')
+        throw new Refusal(
+          'conflict',
+          'Restore this member before editing them.'
+        );
+      const edit = editFor(before);
+      setAdministrator(ctx, actor, before, edit.isAdmin);
+      const after = editDuties(before, edit);
+      const fields = changedDuties(before, after);
+      return fields.length || before.isNew
+        ? [{ id: before.id, before, after, fields }]
+        : [];
+    });
+    saveDuties(ctx.db, edits);
+    recordEdits(ctx, actor, edits);
   });
 }

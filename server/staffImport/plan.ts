@@ -45,11 +45,15 @@ async function draft(
   return plan;
 }
 
+/** Every change to a school moves its roster's stamp or adds to its change log. */
 function fingerprint(db: Db, schoolId: string): string {
-  return JSON.stringify([
-    db.get('SELECT rosterStamp FROM schools WHERE id = ?', schoolId),
-    openSitesOf(db, schoolId),
-  ]);
+  return JSON.stringify(
+    db.get(
+      `SELECT rosterStamp, (SELECT max(id) FROM changes WHERE schoolId = schools.id)
+     FROM schools WHERE id = ?`,
+      schoolId
+    )
+  );
 }
 
 /**

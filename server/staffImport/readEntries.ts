@@ -55,7 +55,7 @@ function readEntry(
   if (typedName.includes('@') && /[\r\n]/.test(typedName))
     report('badQuotes', '');
   const displayName = fields.name.safeParse(typedName).data ?? '';
-  if (!displayName || displayName.includes('\ufffd'))
+  if (!displayName || /[\p{Cc}\ufffd]/u.test(displayName))
     report(typedName ? 'nameInvalid' : 'nameMissing', typedName);
 
   const typedRoles = cell('roles') || cell('role');

@@ -8,7 +8,9 @@ import { columnNamed, type Column } from './words';
 
 const DELIMITERS = [',', ';', '\t'];
 const TITLE_ROWS = 50;
-const SLICE_BYTES = 2048;
+const MOST_COLUMNS = 500;
+const LONGEST_ROW = 40_000;
+const SLICE_BYTES = 1024;
 
 interface Line {
   row: number;
@@ -60,6 +62,8 @@ async function* linesOf(file: Buffer, delimiter: string): AsyncGenerator<Line> {
     relax_quotes: true,
     relax_column_count: true,
     skip_empty_lines: true,
+    ignore_last_delimiters: MOST_COLUMNS,
+    max_record_size: LONGEST_ROW,
   });
   const records: AsyncIterable<{ record: string[]; info: Info }> =
     source.pipe(parser);
@@ -124,7 +128,8 @@ function emptySheet({ row, cells }: Line): Sheet {
 }
 
 export async function readSheet(bytes: Uint8Array): Promise<Sheet> {
-  const file = Buffer.from(decode(bytes));
+  // A spreadsheet may pad its end with a million rows of bare delimiters.
+  const file = Buffer.from(decode(bytes).replace(/^[,;\t]+$/gm, ''));
   const header = await findHeader(file);
   const sheet = emptySheet(header);
   for await (const line of linesOf(file, header.delimiter)) {
