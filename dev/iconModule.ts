@@ -34,7 +34,8 @@ function pathOf(name: string): unknown {
 
 /** Whether a prop, key, variable, function or tag has "icon" in its name or type. */
 function holdsIcons(node: ts.Node): boolean {
-  const labels: Partial<Record<'name' | 'type' | 'tagName', ts.Node>> & ts.Node = node;
+  const labels: Partial<Record<'name' | 'type' | 'tagName', ts.Node>> &
+    ts.Node = node;
   return [labels.name, labels.type, labels.tagName].some(
     label => label && /icon/i.test(label.getText())
   );
@@ -48,13 +49,18 @@ function namesIn(node: ts.Node, wanted: boolean): string[] {
 
 function namesInFile(file: string): string[] {
   const text = readFileSync(file, 'utf8');
-  return namesIn(ts.createSourceFile(file, text, ts.ScriptTarget.Latest, true), false);
+  return namesIn(
+    ts.createSourceFile(file, text, ts.ScriptTarget.Latest, true),
+    false
+  );
 }
 
 /** The whole set weighs more than the app, so only those in use are shipped. */
 export function renderIconModule(): string {
   const used = FOLDERS.flatMap(folder =>
-    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(file => join(folder, file))
+    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(file =>
+      join(folder, file)
+    )
   )
     .filter(file => /\.tsx?$/.test(file) && file !== ICON_MODULE)
     .flatMap(namesInFile);

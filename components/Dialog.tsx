@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, useAppTheme } from '@/constants/theme';
+import { Heading } from './Heading';
+import { Layer } from './Layer';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  actions?: ReactNode;
+  /** False when the children bring a list of their own. */
+  scroll?: boolean;
+  /** Keeps one height, so that searching a list does not move it about. */
+  tall?: boolean;
+  children?: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({
+  title,
+  onClose,
+  actions,
+  scroll = true,
+  tall = !scroll,
+  children,
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Layer label={title} onClose={onClose}>
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <View
+          style={[
+            styles.dialog,
+            tall && styles.tall,
+            {
+              marginTop: top + SPACE.md,
+              marginBottom: bottom + SPACE.md,
+              backgroundColor: colors.surface,
+            },
+          ]}
+        >
+          <Heading variant="titleLarge" style={styles.title}>
+            {title}
+          </Heading>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.fill]}>{children}</View>
+          )}
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </Layer>
+  );
+}
+
+const GUTTER = SPACE.lg + SPACE.xs;
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    borderRadius: SPACE.xl,
+  },
+  tall: { flexBasis: 640 },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  title: { padding: GUTTER, paddingBottom: SPACE.md },
+  body: { gap: SPACE.lg, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.lg,
+  },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, useAppTheme } from '@/constants/theme';
+import { AppBar, type AppBarProps } from './AppBar';
+import { Page, pageStyle } from './Page';
+
+interface Props extends AppBarProps {
+  /** False hands the children the whole space, without gutters. */
+  scroll?: boolean;
+  wide?: boolean;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  scroll = true,
+  wide,
+  footer,
+  fab,
+  children,
+  ...bar
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const { left, right, bottom } = useSafeAreaInsets();
+  // A screen without a back button sits on the tab bar, which clears the edge.
+  const edges = {
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: bar.back ? bottom : 0,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <AppBar {...bar} />
+      <View role="main" style={[styles.fill, edges]}>
+        <View style={styles.fill}>
+          {scroll ? (
+            <Page wide={wide} hasFab={!!fab}>
+              {children}
+            </Page>
+          ) : (
+            children
+          )}
+          {fab}
+        </View>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
+            <View style={[pageStyle(), styles.pinned]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { borderTopWidth: 1 },
+  pinned: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
+});

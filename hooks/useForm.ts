@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormik } from 'formik';
+import type { ZodType } from 'zod';
+import { fieldProblems, type FieldProblem } from '@/contract/fields';
+import { toFailure, type ApiFailure } from './failure';
+
+export interface FormOptions<Values, Parsed> {
+  schema: ZodType<Parsed>;
+  initial: Values;
+  onSubmit: (parsed: Parsed) => unknown;
+}
+
+/** Ready to spread on any field. */
+export interface FieldBinding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+  onSubmit?: () => void;
+}
+
+export interface Form<Values> {
+  values: Values;
+  field<Name extends keyof Values & string>(
+    name: Name
+  ): FieldBinding<Values[Name]>;
+  set<Name extends keyof Values & string>(
+    name: Name,
+    value: Values[Name]
+  ): void;
+  submit: () => void;
+  submitting: boolean;
+  dirty: boolean;
+  /** A field is marked as wrong. */
+  refused: boolean;
+  /** Why the last submission failed, unless a field already says so. */
+  failure: ApiFailure | null;
+}
+
+type Problems = Partial<Record<string, FieldProblem>>;
+
+export function useForm<Values extends object, Parsed>({
+  schema,
+  initial,
+  onSubmit,
+}: FormOptions<Values, Parsed>): Form<Values> {
+  const { t } = useTranslation();
+  const [attempt, setAttempt] = useState<{
+    sent: Values;
+    failure: ApiFailure;
+  }>();
+  const formik = useFormik({
+    initialValues: initial,
+    validate: values => {
+      const { error } = schema.safeParse(values);
+      return error ? fieldProblems(error) : {};
+    },
+    onSubmit: async sent => {
+      setAttempt(undefined);
+      try {
+        await onSubmit(schema.parse(sent));
+      } catch (error) {
+        setAttempt({ sent, failure: toFailure(error) });
+      }
+    },
+  });
+  const { values } = formik;
+  const names = Object.keys(values) as (keyof Values & string)[];
+  const serverProblems: Problems = attempt?.failure.fields ?? {};
+
+  function problemOf(name: keyof Values & string): FieldProblem | undefined {
+    if (formik.submitCount === 0) return undefined;
+    const unchanged = attempt?.sent[name] === values[name];
+    return (
+      (formik.errors as Problems)[name] ??
+      (unchanged ? serverProblems[name] : undefined)
+    );
+  }
+
+  function set(name: string, value: unknown): void {
+    void formik.setFieldValue(name, value);
+  }
+
+  function submit(): void {
+    if (!formik.isSubmitting) void formik.submitForm();
+  }
+
+  return {
+    values,
+    set,
+    submit,
+    field(name) {
+      const problem = problemOf(name);
+      return {
+        value: values[name],
+        onChange: value => set(name, value),
+        error: problem && t(`validation.${problem}`),
+        onSubmit: submit,
+      };
+    },
+    submitting: formik.isSubmitting,
+    dirty: formik.dirty,
+    refused: names.some(problemOf),
+    failure:
+      attempt && !names.some(name => serverProblems[name])
+        ? attempt.failure
+        : null,
+  };
+}

@@ -1,0 +1,15 @@
+export default {
+  required: 'This is required',
+  invalid: 'This is not valid',
+  tooLong: 'This is too long',
+  tooMany: 'That is too many',
+  email: 'Enter an address such as name@school.it',
+  signInCode: 'Enter the 6 digits from the mail',
+  initials: 'Up to 3 letters, never a name',
+  time: 'Choose a time',
+  date: 'Choose a valid date',
+  timeZone: 'Choose a time zone, such as Europe/Rome',
+  unknown: 'This no longer exists',
+  archived: 'This site is archived',
+  duplicate: 'This is already in use',
+};

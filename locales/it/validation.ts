@@ -1,0 +1,15 @@
+export default {
+  required: 'Campo obbligatorio',
+  invalid: 'Valore non valido',
+  tooLong: 'Testo troppo lungo',
+  tooMany: 'Sono troppi',
+  email: 'Inserisci un indirizzo come nome@scuola.it',
+  signInCode: 'Inserisci le 6 cifre ricevute per email',
+  initials: 'Al massimo 3 lettere, mai un nome',
+  time: 'Scegli un orario',
+  date: 'Scegli una data valida',
+  timeZone: 'Scegli un fuso orario, come Europe/Rome',
+  unknown: 'Non esiste più',
+  archived: 'Questa sede è archiviata',
+  duplicate: 'È già in uso',
+};
