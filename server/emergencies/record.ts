@@ -27,6 +27,9 @@ export interface EmergencyRow {
   handlerId: string | null;
   outcome: Outcome | null;
   closeNote: string;
+  /** Where the two notes are stored, once they are. */
+  noteId?: number | null;
+  closeNoteId?: number | null;
   version: number;
   createdAt: number;
   acceptedAt: number | null;

@@ -3,7 +3,9 @@ import type { AlertRow, EmergencyRow, Rescue } from './record';
 
 export function loadRescue(db: Db, id: string): Rescue | undefined {
   const emergency = db.get<EmergencyRow & { siteName: string }>(
-    `SELECT emergencies.*, sites.name AS siteName
+    `SELECT emergencies.*, sites.name AS siteName,
+       coalesce((SELECT text FROM notes WHERE id = noteId), '') AS note,
+       coalesce((SELECT text FROM notes WHERE id = closeNoteId), '') AS closeNote
      FROM emergencies JOIN sites ON sites.id = siteId WHERE emergencies.id = ?`,
     id
   );
@@ -109,7 +111,7 @@ function upsert(table: string, fixed: string, changing = ''): string {
 const SAVE_EMERGENCY = upsert(
   'emergencies',
   'id schoolId siteId drill requestId requesterId createdAt',
-  `level status medicine note handlerId outcome closeNote version acceptedAt arrivedAt
+  `level status medicine noteId handlerId outcome closeNoteId version acceptedAt arrivedAt
    escalatedAt allClearAt closedAt arrivalDueAt arrivalOverdue nextDueAt`
 );
 
@@ -128,8 +130,8 @@ const SAVE_PARTS = (
     ],
     [
       'steps',
-      'position id requestId authorId type text pupilInitials createdAt',
-      '',
+      'position id requestId authorId type createdAt',
+      'text pupilInitials',
     ],
     ['milestones', 'position id type actorId subjectId createdAt', ''],
   ] as const
@@ -159,8 +161,25 @@ function saveAlert(db: Db, alert: AlertRow): void {
   );
 }
 
+/** A note that changes is blanked and written anew, so that no row grows. */
+function saveNote(db: Db, text: string, id?: number | null): number | null {
+  const blank = "UPDATE notes SET text = '' WHERE id = ? AND text <> ?";
+  if (id && !db.run(blank, id, text)) return id;
+  if (!text) return null;
+  return db.get<{ id: number }>(
+    'INSERT INTO notes (text) VALUES (?) RETURNING id',
+    text
+  )!.id;
+}
+
+function saveEmergency(db: Db, row: EmergencyRow): void {
+  row.noteId = saveNote(db, row.note, row.noteId);
+  row.closeNoteId = saveNote(db, row.closeNote, row.closeNoteId);
+  db.run(SAVE_EMERGENCY, row);
+}
+
 export function saveRescue(db: Db, rescue: Rescue, touched: Set<object>): void {
-  if (touched.has(rescue.emergency)) db.run(SAVE_EMERGENCY, rescue.emergency);
+  if (touched.has(rescue.emergency)) saveEmergency(db, rescue.emergency);
   for (const { table, sql } of SAVE_PARTS) {
     for (const row of rescue[table]) if (touched.has(row)) db.run(sql, row);
   }

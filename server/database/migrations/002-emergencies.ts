@@ -1,6 +1,14 @@
 // An emergency's rows are keyed by its id first, so that they share a few
 // pages: a commit writes little, however many people are alerted.
 export default `
+-- When SQLite moves a row between pages it can leave a copy behind, which no
+-- erasure reaches. So free text lives only here and in steps: rowid tables whose
+-- rows are appended, never grow and are never deleted, and therefore never move.
+CREATE TABLE notes (
+  id INTEGER PRIMARY KEY,
+  text TEXT NOT NULL CHECK (length(text) <= 300)
+) STRICT;
+
 CREATE TABLE emergencies (
   seq INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
@@ -10,12 +18,12 @@ CREATE TABLE emergencies (
   status TEXT NOT NULL CHECK (status IN ('open', 'accepted', 'closed', 'cancelled')),
   drill INTEGER NOT NULL DEFAULT 0 CHECK (drill IN (0, 1)),
   medicine INTEGER NOT NULL DEFAULT 0 CHECK (medicine IN (0, 1)),
-  note TEXT NOT NULL DEFAULT '' CHECK (length(note) <= 80),
+  noteId INTEGER REFERENCES notes,
   requestId TEXT,
   requesterId TEXT NOT NULL REFERENCES members,
   handlerId TEXT REFERENCES members,
   outcome TEXT CHECK (outcome IN ('leftByAmbulance', 'collectedByParents', 'returnedToClass', 'other')),
-  closeNote TEXT NOT NULL DEFAULT '' CHECK (length(closeNote) <= 300),
+  closeNoteId INTEGER REFERENCES notes,
   version INTEGER NOT NULL DEFAULT 1,
   createdAt INTEGER NOT NULL,
   acceptedAt INTEGER,
@@ -96,7 +104,7 @@ CREATE TABLE steps (
   pupilInitials TEXT CHECK (length(pupilInitials) BETWEEN 1 AND 9), -- 3 letters with their marks
   createdAt INTEGER NOT NULL,
   PRIMARY KEY (emergencyId, position)
-) STRICT, WITHOUT ROWID;
+) STRICT;
 
 CREATE TABLE milestones (
   emergencyId TEXT NOT NULL REFERENCES emergencies (id),
