@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { calendarDate, id, instant } from './fields';
 import { LANGUAGES, LEVELS, OUTCOMES, STATUSES } from './vocabulary';
 
-export const LOG_PAGE_SIZE = 50;
+export const LOG_PAGE_SIZE = 25;
 
 /** Days in the school's time zone, both included. */
 export const periodQuery = z

@@ -1,5 +1,4 @@
-const BLOCK = '█';
-const WORD = /[^\s\p{P}█]+/gu;
+const WORD = /[^\s\p{P}]+/gu;
 
 /** A text's words in order, without those that are blacked out already. */
 export function wordsOf(text: string): string[] {
@@ -12,11 +11,11 @@ export function wordKey(word: string): string {
 }
 
 /**
- * Blacks out every word whose key is given. The bar hides a name's length, and
- * never makes the text longer than its limit allows.
+ * Blacks out every word whose key is given. Three stars at most hide a name's
+ * length, and never take more room than the word did.
  */
 export function blackOut(text: string, keys: ReadonlySet<string>): string {
   return text.replace(WORD, word =>
-    keys.has(wordKey(word)) ? BLOCK.repeat(Math.min([...word].length, 3)) : word
+    keys.has(wordKey(word)) ? '*'.repeat(Math.min([...word].length, 3)) : word
   );
 }

@@ -30,9 +30,9 @@ CREATE TRIGGER finishedEmergencyAdded AFTER INSERT ON emergencies
 WHEN NEW.closedAt IS NOT NULL
 BEGIN ${indexForItsReaders} END;
 
-ALTER TABLE emergencies ADD COLUMN erasedAt INTEGER;
+ALTER TABLE emergencies ADD COLUMN erased INTEGER NOT NULL DEFAULT 0;
 CREATE INDEX unerasedEmergencies ON emergencies (schoolId, createdAt)
-WHERE closedAt IS NOT NULL AND erasedAt IS NULL;
+WHERE closedAt IS NOT NULL AND erased = 0;
 
 CREATE TABLE changes (
   id INTEGER PRIMARY KEY,
