@@ -56,7 +56,7 @@ function joined(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function stepEntry(
+function stepEntry(
   { id, type, createdAt, authorName, text, pupilInitials: initials }: Step,
   t: TFunction
 ): TimelineEntry {

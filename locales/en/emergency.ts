@@ -1,12 +1,11 @@
 export default {
   title: 'Emergency',
   drillTitle: 'DRILL · {{title}}',
-  drillExplained: 'This is practice. Nobody is in danger.',
+  drillExplained: 'DRILL · Nobody is in danger',
   noNames: 'Do not write names or anything else that identifies a person.',
   open: 'Open the emergency',
   headline: {
     ringing: 'Alarm sent, waiting for an answer',
-    ringingDetail: 'Nobody has taken charge yet.',
     takenBy: 'Taken by {{name}}',
     taken: 'Someone has taken charge',
     yours: 'You are in charge',
@@ -17,7 +16,6 @@ export default {
     comingToo_one: '{{name}} is coming too.',
     comingToo_other: '{{count}} others are coming too.',
     allClear: 'All clear',
-    allClearAt: 'Given at {{time}}.',
     closed: 'This emergency has ended',
     cancelled: 'This SOS was cancelled',
     private: 'Its report is only for those who raised or handled it.',
@@ -82,6 +80,7 @@ export default {
     backup: 'Call first aiders',
     relief: 'Call for relief',
     more: 'More',
+    confirm: 'Confirm',
     back: 'Go back',
     home: 'Back to Home',
     scorecard: 'See the scorecard',
@@ -115,6 +114,7 @@ export default {
     start: 'Start compression beat',
     stop: 'Stop compression beat',
     advice: '110 a minute. Follow the 112 operator.',
+    advice_drill: '110 a minute. Practise on a manikin only.',
   },
   responders: {
     title: 'Responders',
@@ -126,7 +126,7 @@ export default {
   },
   timeline: {
     title: 'Report',
-    latest: 'Latest step',
+    latest: 'Latest: {{step}}',
     raised: 'SOS raised',
     pupil: 'Pupil {{initials}}',
     accepted: 'Took charge',
@@ -161,6 +161,7 @@ export default {
     record: 'Record: {{step}}',
     sending: 'Sending: {{step}}',
     notSent: 'Not sent: {{step}}',
+    retry: 'Retry',
     discard: 'Discard',
     discardQuestion: 'Discard this step?',
     discardEffect: 'It will not be in the report.',
@@ -175,6 +176,5 @@ export default {
   note: {
     correct: 'Correct the place',
     label: 'Place',
-    none: 'No place given',
   },
 };

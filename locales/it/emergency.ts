@@ -1,12 +1,11 @@
 export default {
   title: 'Emergenza',
   drillTitle: 'ESERCITAZIONE · {{title}}',
-  drillExplained: 'È una prova. Nessuno è in pericolo.',
+  drillExplained: 'ESERCITAZIONE · È una prova',
   noNames: 'Non scrivere nomi né altro che identifichi una persona.',
   open: "Apri l'emergenza",
   headline: {
     ringing: 'Allarme inviato, in attesa di risposta',
-    ringingDetail: "Nessuno l'ha ancora preso in carico.",
     takenBy: 'In carico a {{name}}',
     taken: "Qualcuno l'ha presa in carico",
     yours: 'È in carico a te',
@@ -17,7 +16,6 @@ export default {
     comingToo_one: 'Arriva anche {{name}}.',
     comingToo_other: 'Arrivano altre {{count}} persone.',
     allClear: 'Cessato allarme',
-    allClearAt: 'Dato alle {{time}}.',
     closed: "L'emergenza è terminata",
     cancelled: "L'SOS è stato annullato",
     private: "Il rapporto è riservato a chi l'ha segnalata o gestita.",
@@ -84,6 +82,7 @@ export default {
     backup: 'Chiama rinforzi',
     relief: 'Chiedi il cambio',
     more: 'Altro',
+    confirm: 'Conferma',
     back: 'Indietro',
     home: 'Torna alla Home',
     scorecard: 'Vedi i risultati',
@@ -117,6 +116,7 @@ export default {
     start: 'Avvia il ritmo delle compressioni',
     stop: 'Ferma il ritmo delle compressioni',
     advice: "110 al minuto. Segui l'operatore del 112.",
+    advice_drill: '110 al minuto. Solo su un manichino.',
   },
   responders: {
     title: 'Addetti',
@@ -128,7 +128,7 @@ export default {
   },
   timeline: {
     title: 'Rapporto',
-    latest: 'Ultima fase',
+    latest: 'Ultima fase: {{step}}',
     raised: 'SOS lanciato',
     pupil: 'Alunno/a {{initials}}',
     accepted: 'Presa in carico',
@@ -163,6 +163,7 @@ export default {
     record: 'Registra: {{step}}',
     sending: 'Invio in corso: {{step}}',
     notSent: 'Invio non riuscito: {{step}}',
+    retry: 'Riprova',
     discard: 'Scarta',
     discardQuestion: 'Scartare questa fase?',
     discardEffect: 'Non comparirà nel rapporto.',
@@ -178,6 +179,5 @@ export default {
   note: {
     correct: 'Correggi il luogo',
     label: 'Luogo',
-    none: 'Luogo non indicato',
   },
 };

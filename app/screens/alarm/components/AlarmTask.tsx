@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSite } from '@/hooks/useSite';
+import type { RingingAlarm } from '@/hooks/useRingingAlarms';
+
+/** What this person is called for, and who asks. */
+export function AlarmTask({
+  alarm: { emergency, callOut, role },
+  color,
+}: {
+  alarm: RingingAlarm;
+  color: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const place = useSite(emergency.siteId)?.aedPlace;
+  const { kind } = callOut;
+  const job = kind === 'aed' || kind === 'firstAid' ? kind : role;
+  const noAedOfficer =
+    job !== 'aed' && emergency.notices.includes('noAedOfficer');
+  const details = [
+    kind !== 'sos' &&
+      t(`alarm.callOut.${kind}`, { name: emergency.handlerName }),
+    noAedOfficer && t('emergency.notice.noAedOfficer'),
+    (job === 'aed' || noAedOfficer) &&
+      place &&
+      t('emergency.job.aedPlace', { place }),
+    t('alarm.from', { name: emergency.requesterName }),
+  ];
+  return (
+    <View>
+      <Text variant="titleLarge" style={[styles.line, styles.job, { color }]}>
+        {t(`alarm.role.${job}`)}
+      </Text>
+      {details.map(detail =>
+        detail ? (
+          <Text
+            key={detail}
+            variant="bodyLarge"
+            style={[styles.line, { color }]}
+          >
+            {detail}
+          </Text>
+        ) : null
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { textAlign: 'center', letterSpacing: 0 },
+  job: { fontSize: 20, fontWeight: '700' },
+});

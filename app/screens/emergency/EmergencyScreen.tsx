@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/routes/types';
+import { Call112Button } from '@/components/emergency/Call112Button';
+import { ErrorState } from '@/components/ErrorState';
+import { Loading } from '@/components/Loading';
+import { Screen } from '@/components/Screen';
+import { useEmergency } from '@/hooks/useEmergency';
+import { LiveRescue } from './components/LiveRescue';
+
+export default function EmergencyScreen({
+  route,
+}: ScreenProps<'Emergency'>): ReactElement {
+  const { t } = useTranslation();
+  const { emergency, complete, failure, retry } = useEmergency(route.params.id);
+  const waiting = failure ? (
+    <ErrorState error={failure} onRetry={retry} />
+  ) : (
+    <Loading />
+  );
+  return emergency ? (
+    <LiveRescue
+      key={emergency.id}
+      emergency={emergency}
+      waiting={complete ? null : waiting}
+    />
+  ) : (
+    <Screen
+      back
+      title={t('emergency.title')}
+      footer={failure && <Call112Button />}
+    >
+      {waiting}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { FailureNotice } from '@/components/FailureNotice';
+import { SPACE } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import type { RescueProps } from '../hooks/useRescue';
+import { ChoiceButton } from './ChoiceButton';
+import { QuickSteps } from './QuickSteps';
+
+const PINNED = 2;
+
+export function ActionBar({ rescue }: RescueProps): ReactElement {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const choices = rescue.choices.filter(choice => !choice.besideCall);
+  const rest = choices.slice(PINNED).map(choice => choice.action);
+  const crowded = rest.length > 0 && !wide;
+  const { error } = rescue.actions;
+  return (
+    <>
+      {/* A lost race brings the present state with it, which says it better. */}
+      {!error?.emergency && <FailureNotice error={error} />}
+      <QuickSteps rescue={rescue} />
+      <View style={styles.row}>
+        {choices.slice(0, PINNED).map((choice, place) => (
+          <ChoiceButton
+            key={choice.action}
+            rescue={rescue}
+            choice={choice}
+            mode={
+              place === 0 && !choice.confirm ? 'contained' : 'contained-tonal'
+            }
+            icon={crowded ? undefined : choice.icon}
+            style={styles.choice}
+          />
+        ))}
+        {rest.length > 0 && (
+          <Button
+            mode="contained-tonal"
+            tone="neutral"
+            onPress={() => rescue.show({ kind: 'more', actions: rest })}
+          >
+            {t('emergency.action.more')}
+          </Button>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  choice: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+});

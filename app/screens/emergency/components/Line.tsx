@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { Button } from '@/components/Button';
+import type { IconName } from '@/constants/icons';
+import {
+  RADIUS,
+  SPACE,
+  TARGET,
+  useAppTheme,
+  type Tone,
+} from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useSettled } from '@/hooks/useSettled';
+
+export interface LineAction {
+  label: string;
+  loading?: boolean;
+  onPress: () => void;
+}
+
+interface Props {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail?: string;
+  action?: LineAction | false;
+}
+
+/** One fact of the rescue with its button beside it, as low as a button. */
+export function Line({
+  icon,
+  tone,
+  title,
+  detail,
+  action,
+}: Props): ReactElement {
+  const { soft, onSoft: color } = useAppTheme().tones[tone];
+  const settled = useSettled(action ? action.label : '');
+  useAnnouncement(title);
+  return (
+    <View style={[styles.line, { backgroundColor: soft }]}>
+      <Icon source={icon} size={24} color={color} />
+      <View role="status" style={styles.words}>
+        <Text variant="titleSmall" style={[styles.title, { color }]}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="bodySmall" style={{ color }}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Button
+          tone={tone}
+          disabled={!settled}
+          loading={action.loading}
+          onPress={action.onPress}
+          style={styles.button}
+        >
+          {action.label}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.xs,
+    paddingLeft: SPACE.md,
+    borderRadius: RADIUS,
+  },
+  words: { flex: 1 },
+  title: { fontWeight: '700' },
+  button: {
+    maxWidth: '40%',
+    paddingHorizontal: SPACE.md,
+    borderRadius: SPACE.sm,
+  },
+});

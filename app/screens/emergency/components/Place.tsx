@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { StatusChip } from '@/components/emergency/StatusChip';
+import { IconAction } from '@/components/IconAction';
+import { Muted } from '@/components/Muted';
+import { SPACE, TARGET } from '@/constants/theme';
+import type { RescueProps } from '../hooks/useRescue';
+
+export function Place({ rescue }: RescueProps): ReactElement {
+  const { t } = useTranslation();
+  const { siteName, note, status } = rescue.emergency;
+  return (
+    <View style={styles.place}>
+      <View style={styles.words}>
+        <Text
+          variant={note.length > 24 ? 'titleMedium' : 'titleLarge'}
+          style={styles.note}
+        >
+          {note || siteName}
+        </Text>
+        {note ? <Muted>{siteName}</Muted> : null}
+      </View>
+      {rescue.can.correctNote && (
+        <IconAction
+          icon="pencil"
+          label={t('emergency.note.correct')}
+          onPress={() => rescue.start('correctNote')}
+        />
+      )}
+      <View>
+        <StatusChip status={status} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+  },
+  words: { flex: 1 },
+  note: { fontWeight: '700' },
+});

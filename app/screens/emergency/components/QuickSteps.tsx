@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { SPACE } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useSettled } from '@/hooks/useSettled';
+import type { RescueProps } from '../hooks/useRescue';
+import { likelySteps } from '../likely';
+
+/** The next likely steps, one tap each. */
+export function QuickSteps({
+  rescue: { emergency, can, outbox },
+}: RescueProps): ReactElement | null {
+  const { t } = useTranslation();
+  const types = likelySteps(emergency)
+    .filter(type => can.addStep || (type === 'called112' && can.record112))
+    .filter(type => !outbox.unsent.some(({ step }) => step.type === type))
+    .slice(0, useIsWide() ? 3 : 2);
+  // A double tap must not also record the step that moves up.
+  const settled = useSettled(types.join());
+  if (types.length === 0) return null;
+
+  return (
+    <View style={styles.row}>
+      {types.map((type, slot) => {
+        const step = t(`vocabulary.step.${type}`);
+        return (
+          <Button
+            key={slot}
+            mode="outlined"
+            icon="checkbox-blank-circle-outline"
+            aria-label={t('emergency.step.record', { step })}
+            disabled={!settled}
+            onPress={() => outbox.send({ type })}
+            style={styles.step}
+          >
+            {step}
+          </Button>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  step: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,127 @@
+import type { TFunction } from 'i18next';
+import { respondersOf } from '@/components/emergency/responders';
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+import type { Emergency, Notice } from '@/contract/emergency';
+import { HELP_KINDS } from '@/contract/vocabulary';
+
+interface Headline {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  details: string[];
+}
+
+const NOBODY_COMES: Notice[] = [
+  'nobodyAlerted',
+  'nobodyAnswered',
+  'noResponderOnDuty',
+];
+
+export function nobodyComes({ notices }: Emergency): Notice[] {
+  return notices.filter(notice => NOBODY_COMES.includes(notice));
+}
+
+function texts(...parts: (string | false | null)[]): string[] {
+  return parts.filter((part): part is string => !!part);
+}
+
+function whoHelps(
+  emergency: Emergency,
+  memberId: string,
+  t: TFunction
+): Headline {
+  const {
+    handlerId,
+    handlerName: name,
+    requesterId,
+    steps,
+    milestones,
+  } = emergency;
+  const mine = handlerId === memberId;
+  const there =
+    handlerId === requesterId || steps.some(step => step.type === 'arrived');
+  const replaced =
+    milestones.findLast(({ type }) => type === 'tookOver')?.subjectId ===
+    memberId;
+  const coming = respondersOf(emergency).filter(
+    alert => alert.state === 'accepted' && alert.memberId !== handlerId
+  );
+  const others = coming.filter(alert => alert.memberId !== memberId);
+  return {
+    icon: 'account-check',
+    tone: 'success',
+    title: mine
+      ? t('emergency.headline.yours')
+      : name
+        ? t('emergency.headline.takenBy', { name })
+        : t('emergency.headline.taken'),
+    details: texts(
+      replaced && t('emergency.headline.takenFromYou'),
+      !mine &&
+        !!requesterId &&
+        t(`emergency.headline.${there ? 'arrived' : 'onTheWay'}`),
+      others.length < coming.length && t('emergency.headline.youAreComing'),
+      others.length > 0 &&
+        t('emergency.headline.comingToo', {
+          count: others.length,
+          name: others[0]?.memberName,
+        })
+    ),
+  };
+}
+
+/** The one sentence that says whether help is coming, and who. */
+export function headlineOf(
+  emergency: Emergency,
+  memberId: string,
+  t: TFunction
+): Headline {
+  const { status, notices, callOuts, outcome, allClearAt, drill } = emergency;
+  if (status === 'closed' || status === 'cancelled') {
+    return {
+      icon: 'flag-checkered',
+      tone: 'neutral',
+      title: t(`emergency.headline.${status}`),
+      details: texts(outcome && t(`vocabulary.outcome.${outcome}`)),
+    };
+  }
+  if (allClearAt) {
+    return {
+      icon: 'shield-check',
+      tone: 'success',
+      title: t('emergency.headline.allClear'),
+      details: [whoHelps(emergency, memberId, t).title],
+    };
+  }
+
+  const say = (notice: Notice): string =>
+    t(`emergency.notice.${notice}`, { context: drill ? 'drill' : undefined });
+  const offShift = notices.includes('offShiftOnly');
+  const calls = texts(
+    ...HELP_KINDS.map(
+      kind =>
+        callOuts.some(call => call.open && call.kind === kind) &&
+        t(`emergency.calling.${kind}`)
+    ),
+    offShift && say('offShiftOnly')
+  );
+  const help = status === 'accepted' && whoHelps(emergency, memberId, t);
+  const [worst, ...rest] = nobodyComes(emergency).map(say);
+
+  if (worst)
+    return {
+      icon: 'alert-octagon',
+      tone: 'danger',
+      title: worst,
+      details: texts(...rest, help && help.title, ...calls),
+    };
+  if (help)
+    return { ...help, details: texts(help.details.join(' '), ...calls) };
+  return {
+    icon: 'bell-ring',
+    tone: 'warning',
+    title: t('emergency.headline.ringing'),
+    details: calls,
+  };
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { pageStyle } from '@/components/Page';
+import { SPACE } from '@/constants/theme';
+import { useBanners } from '../hooks/useBanners';
+import type { SosDraft } from '../hooks/useSosDraft';
+import { BannerSlot } from './BannerSlot';
+import { LevelGrid } from './LevelGrid';
+import { SendBar } from './SendBar';
+import { WhereFields } from './WhereFields';
+
+/** The hold button is outside the scroller, which would steal a drifting thumb. */
+export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
+  const banners = useBanners(draft);
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[pageStyle(), styles.form]}
+      >
+        <BannerSlot banners={banners} />
+        <WhereFields draft={draft} />
+        <LevelGrid chosen={draft.level} onPick={draft.pick} />
+      </ScrollView>
+      <View style={[pageStyle(), styles.pinned]}>
+        <SendBar draft={draft} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: 0 },
+  pinned: { flexGrow: 0, paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,33 @@
+export default {
+  label: 'Incoming alarm',
+  sos: 'SOS',
+  several: '{{total}} alarms',
+  position: 'Alarm {{place}} of {{total}}',
+  another: 'Another emergency, not the one you accepted.',
+  from: 'Raised by {{name}}',
+  role: {
+    firstAid: 'Come and give first aid',
+    aed: 'Bring the AED',
+    medicine: 'Come and help',
+    coordinator: 'Take your emergency post',
+    administrator: 'No responder is coming: take charge',
+  },
+  callOut: {
+    worse: 'It got worse',
+    medicine: 'More help is needed',
+    backup: 'More help is needed',
+    relief: '{{name}} needs you to take over',
+    aed: 'Nobody is bringing the AED',
+    firstAid: 'No first aider is coming',
+  },
+  bringAed: "I'm bringing the AED",
+  notSent: 'Your answer was not sent',
+  goAnyway: 'Go if you can, and try again.',
+  silence: 'Silence',
+  news: {
+    label: 'News of an emergency',
+    stopped: 'This alarm has stopped',
+    notNeeded: 'You are no longer needed.',
+    dismiss: 'Dismiss',
+  },
+};

@@ -1,0 +1,33 @@
+export default {
+  label: 'Allarme in arrivo',
+  sos: 'SOS',
+  several: '{{total}} allarmi',
+  position: 'Allarme {{place}} di {{total}}',
+  another: "Un'altra emergenza, non quella che hai accettato.",
+  from: 'Segnalata da {{name}}',
+  role: {
+    firstAid: 'Vieni a prestare soccorso',
+    aed: 'Porta il DAE',
+    medicine: 'Vieni ad aiutare',
+    coordinator: 'Raggiungi la tua postazione',
+    administrator: 'Nessun addetto in arrivo: intervieni tu',
+  },
+  callOut: {
+    worse: 'Sta peggio',
+    medicine: 'Serve altro aiuto',
+    backup: 'Serve altro aiuto',
+    relief: '{{name}} ti chiede di subentrare',
+    aed: 'Nessuno porta il DAE',
+    firstAid: 'Nessun soccorritore in arrivo',
+  },
+  bringAed: 'Porto io il DAE',
+  notSent: 'Risposta non inviata',
+  goAnyway: 'Vai se puoi, e riprova.',
+  silence: 'Silenzia',
+  news: {
+    label: "Novità su un'emergenza",
+    stopped: "L'allarme si è fermato",
+    notNeeded: 'Il tuo intervento non serve più.',
+    dismiss: 'Ho capito',
+  },
+};
