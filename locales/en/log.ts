@@ -1,6 +1,5 @@
 export default {
   title: 'Log',
-  scopeAll: 'Every emergency at your school',
   scopeOwn: 'Emergencies you raised or handled',
   empty: 'No emergencies yet',
   emptyAll: 'Every SOS is recorded here with its report.',
@@ -23,6 +22,7 @@ export default {
   status: 'Status',
   dates: 'Dates',
   allSites: 'All sites',
+  archived: 'Archived',
   allLevels: 'All levels',
   allStatuses: 'Any status',
   clearFilters: 'Clear filters',
@@ -34,8 +34,6 @@ export default {
     raised: 'Raised',
     raisedBy: 'Raised by',
     place: 'Place',
-    toAccept: 'Time to accept',
-    toArrive: 'Time to arrive',
     closeNote: 'Closing note',
     stillActive: 'This emergency is still going on.',
     follow: 'Follow it live',
@@ -43,12 +41,9 @@ export default {
     privateHint:
       'Only administrators and those who raised or handled it can read it.',
     print: 'Print report',
-    scorecard: 'Drill scorecard',
   },
   printout: {
     title: 'Emergency report',
-    timeline: 'Timeline',
-    responders: 'People alerted',
     footer:
       'Printed from Aidbell on {{when}} by {{name}}. Times are in {{zone}}. Reference {{id}}.',
   },

@@ -1,6 +1,5 @@
 export default {
   title: 'Registro',
-  scopeAll: 'Tutte le emergenze della scuola',
   scopeOwn: 'Emergenze che hai segnalato o gestito',
   empty: 'Ancora nessuna emergenza',
   emptyAll: 'Ogni SOS viene registrato qui con il suo rapporto.',
@@ -24,6 +23,7 @@ export default {
   status: 'Stato',
   dates: 'Date',
   allSites: 'Tutte le sedi',
+  archived: 'Archiviata',
   allLevels: 'Tutti i livelli',
   allStatuses: 'Tutti gli stati',
   clearFilters: 'Azzera i filtri',
@@ -35,8 +35,6 @@ export default {
     raised: 'Segnalata',
     raisedBy: 'Segnalata da',
     place: 'Luogo',
-    toAccept: 'Tempo di risposta',
-    toArrive: 'Tempo di arrivo',
     closeNote: 'Nota di chiusura',
     stillActive: 'Questa emergenza è ancora in corso.',
     follow: 'Seguila in diretta',
@@ -44,12 +42,9 @@ export default {
     privateHint:
       'Possono leggerlo solo gli amministratori e chi ha segnalato o gestito l’emergenza.',
     print: 'Stampa il rapporto',
-    scorecard: 'Risultati dell’esercitazione',
   },
   printout: {
     title: 'Rapporto di emergenza',
-    timeline: 'Cronologia',
-    responders: 'Persone allertate',
     footer:
       'Stampato con Aidbell da {{name}} ({{when}}). Orari nel fuso {{zone}}. Riferimento {{id}}.',
   },

@@ -69,9 +69,10 @@ export function logRoutes(api: Api, ctx: ServerContext): void {
       query.language ??
       ((response.req.acceptsLanguages(...LANGUAGES) || 'en') as Language);
 
+    const { from = '', to = '' } = query;
     // Recorded first, since a download that is cut short has still taken data.
     recordChange(ctx, member, 'logExported', {
-      values: [query.from ?? '', query.to ?? ''],
+      values: from || to ? [from, to] : [],
     });
 
     response.attachment('aidbell-log.csv');

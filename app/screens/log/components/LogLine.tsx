@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { DrillBadge } from '@/components/emergency/DrillBadge';
+import { LevelBadge } from '@/components/emergency/LevelBadge';
+import { StatusChip } from '@/components/emergency/StatusChip';
+import { Muted } from '@/components/Muted';
+import { Touchable } from '@/components/Touchable';
+import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
+import type { LogRow } from '@/contract/log';
+import { useFormat } from '@/hooks/useFormat';
+
+const COLUMNS = [
+  'date',
+  'site',
+  'level',
+  'handler',
+  'outcome',
+  'duration',
+] as const;
+
+export function LogHeadings(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.line,
+        styles.across,
+        { borderColor: colors.outlineVariant },
+      ]}
+    >
+      {COLUMNS.map(column => (
+        <Muted key={column} variant="labelLarge" style={widths[column]}>
+          {t(`log.column.${column}`)}
+        </Muted>
+      ))}
+    </View>
+  );
+}
+
+/** Six cells in a line on a desktop; on a phone, in three lines of two. */
+export const LogLine = memo(function LogLine({
+  row,
+  wide,
+}: {
+  row: LogRow;
+  wide: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  const date = format.dateTime(row.createdAt);
+  const duration =
+    row.durationSeconds === null
+      ? null
+      : format.duration(row.durationSeconds * 1000);
+  const level = (
+    <View style={[styles.tags, wide ? widths.level : styles.left]}>
+      <LevelBadge level={row.level} />
+      {row.drill && <DrillBadge />}
+    </View>
+  );
+  const outcome = (
+    <View style={wide ? widths.outcome : styles.left}>
+      {row.outcome ? (
+        <Text variant="bodyMedium">
+          {t(`vocabulary.outcome.${row.outcome}`)}
+        </Text>
+      ) : (
+        <StatusChip status={row.status} />
+      )}
+    </View>
+  );
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('LogDetail', { id: row.id })}
+      style={[
+        styles.line,
+        wide && styles.across,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
+    >
+      {wide ? (
+        <>
+          <Text variant="bodyMedium" style={widths.date}>
+            {date}
+          </Text>
+          <Text variant="bodyMedium" style={widths.site}>
+            {row.siteName}
+          </Text>
+          {level}
+          <Text variant="bodyMedium" style={widths.handler}>
+            {row.handlerName ?? '–'}
+          </Text>
+          {outcome}
+          <Text variant="bodyMedium" style={widths.duration}>
+            {duration ?? '–'}
+          </Text>
+        </>
+      ) : (
+        <>
+          <View style={styles.pair}>
+            {level}
+            <Muted style={styles.right}>{date}</Muted>
+          </View>
+          <View style={styles.pair}>
+            <Text variant="titleSmall" style={[styles.left, styles.strong]}>
+              {row.siteName}
+            </Text>
+            <Muted style={styles.right}>{row.handlerName}</Muted>
+          </View>
+          <View style={styles.pair}>
+            {outcome}
+            <Muted style={styles.right}>{duration}</Muted>
+          </View>
+        </>
+      )}
+    </Touchable>
+  );
+});
+
+const widths = StyleSheet.create({
+  date: { flex: 3, fontVariant: ['tabular-nums'] },
+  site: { flex: 3.5 },
+  level: { flex: 5 },
+  handler: { flex: 3.5 },
+  outcome: { flex: 3.5 },
+  duration: { flex: 2, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: TARGET,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+  },
+  across: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  left: { flex: 1 },
+  right: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  strong: { fontWeight: '700' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+});
