@@ -1,0 +1,2 @@
+export { isConnectionFailure, toFailure } from '@/services/api/failure';
+export type { ApiFailure, FailureCode } from '@/services/api/failure';
