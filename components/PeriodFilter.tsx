@@ -10,16 +10,12 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function PeriodFilter({
-  value: { from = null, to = null },
-  onChange,
-  style,
-}: Props): ReactElement {
+export function PeriodFilter({ value, onChange, style }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <DateRangeField
       label={t('log.dates')}
-      value={{ from, to }}
+      value={{ from: value.from ?? null, to: value.to ?? null }}
       onChange={days =>
         onChange({ from: days.from ?? undefined, to: days.to ?? undefined })
       }

@@ -10,7 +10,10 @@ import {
   eraseText,
 } from './freeText';
 
+const HOUR_MS = 60 * 60 * 1000;
 const CHUNK_SIZE = 20;
+/** A request or a shutdown waits for one batch, never for a whole backlog. */
+const CHUNKS_PER_BATCH = 100;
 
 interface Expired {
   id: string;
@@ -68,25 +71,21 @@ export async function countAffected(
   return affected;
 }
 
-function schoolCutOff({ db, clock }: ServerContext, schoolId: string): number {
+/** Says whether the school has more to erase. */
+async function eraseBatch(
+  ctx: ServerContext,
+  schoolId: string
+): Promise<boolean> {
+  const { db, clock } = ctx;
   const { retentionMonths } = db.get<{ retentionMonths: number }>(
     'SELECT retentionMonths FROM schools WHERE id = ?',
     schoolId
   )!;
-  return cutOff(clock.now(), retentionMonths);
-}
-
-export async function eraseExpired(
-  ctx: ServerContext,
-  schoolId: string
-): Promise<void> {
-  const { db } = ctx;
-  const before = schoolCutOff(ctx, schoolId);
+  const before = cutOff(clock.now(), retentionMonths);
+  let chunks = 0;
   let count = 0;
 
   for await (const chunk of expired(db, schoolId, before)) {
-    const lengthenedMeanwhile = schoolCutOff(ctx, schoolId) < before;
-    if (lengthenedMeanwhile) break;
     db.transaction(() => {
       for (const { id, holdsText } of chunk) {
         if (holdsText && eraseText(db, id)) count++;
@@ -99,16 +98,35 @@ export async function eraseExpired(
     // Emptied as it goes, the journal never grows enough to hold up an alarm.
     await nextTurn();
     emptyJournal(db);
+    if (++chunks === CHUNKS_PER_BATCH) break;
   }
 
-  if (!count) return;
-  recordChange(ctx, { id: null, schoolId }, 'textErased', { count });
-  announceRemoval(ctx, schoolId);
+  if (count) {
+    recordChange(ctx, { id: null, schoolId }, 'textErased', { count });
+    announceRemoval(ctx, schoolId);
+  }
+  return chunks === CHUNKS_PER_BATCH;
 }
 
-export async function sweep(ctx: ServerContext): Promise<void> {
-  for (const { id } of ctx.db.all<{ id: string }>('SELECT id FROM schools')) {
-    await eraseExpired(ctx, id);
+/** Erases every hour, and answers with a way to do so for one school now. */
+export function scheduleErasure(
+  ctx: ServerContext
+): (schoolId: string) => Promise<void> {
+  const { db, scheduler } = ctx;
+  const backlog = new Set<string>();
+
+  async function erase(schoolId: string): Promise<void> {
+    backlog.delete(schoolId);
+    if (await eraseBatch(ctx, schoolId)) backlog.add(schoolId);
   }
-  emptyJournal(ctx.db);
+
+  scheduler.every('erasure', HOUR_MS, async () => {
+    for (const { id } of db.all<{ id: string }>('SELECT id FROM schools'))
+      await erase(id);
+    emptyJournal(db);
+  });
+  scheduler.every('erasure backlog', 0, async () => {
+    for (const schoolId of [...backlog]) await erase(schoolId);
+  });
+  return erase;
 }

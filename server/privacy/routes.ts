@@ -2,15 +2,12 @@ import { recordChange } from '../changeLog/recordChange';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { invalid } from '../http/refusal';
-import { countAffected, eraseExpired, sweep } from './erasure';
+import { countAffected, scheduleErasure } from './erasure';
 import { announceRemoval, emptyJournal, redactWords } from './freeText';
 
-const SWEEP_EVERY_MS = 60 * 60 * 1000;
-
 export function privacyRoutes(api: Api, ctx: ServerContext): void {
-  const { db, live, rescues, scheduler } = ctx;
-
-  scheduler.every('erasure', SWEEP_EVERY_MS, () => sweep(ctx));
+  const { db, live, rescues } = ctx;
+  const eraseNow = scheduleErasure(ctx);
 
   api.on('GET /retention/impact', async ({ member, query }) => ({
     affected: await countAffected(ctx, member.schoolId, query.months),
@@ -25,7 +22,7 @@ export function privacyRoutes(api: Api, ctx: ServerContext): void {
       if (changed) recordChange(ctx, member, 'retentionSet', { count: months });
     });
     live.changed(member.schoolId, ['me']);
-    await eraseExpired(ctx, member.schoolId);
+    await eraseNow(member.schoolId);
   });
 
   api.on('POST /emergencies/:id/redactions', ({ member, params, body }) => {

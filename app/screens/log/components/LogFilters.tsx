@@ -34,7 +34,7 @@ export function LogFilters({ filter, onChange }: Props): ReactElement {
   );
 
   return (
-    <View role="search" aria-label={t('log.filters')} style={styles.filters}>
+    <View role="group" aria-label={t('log.filters')} style={styles.filters}>
       {!wide && (
         <View style={styles.row}>
           <Button

@@ -1,0 +1,2 @@
+export { default as LogDetailScreen } from './LogDetailScreen';
+export { default as LogScreen } from './LogScreen';
