@@ -5,12 +5,14 @@ import { ROLES } from './vocabulary';
 export const END_OF_DAY = '24:00';
 export const NAMES_PER_SPAN = 12;
 
+/** In a `gap` a shift runs at the site, but nobody with the role is on it. */
+export const SPAN_STATES = ['several', 'one', 'gap', 'noShift'] as const;
+
 /** A stretch of one day, by the school's wall clock, with the same people. */
 const spanSchema = z.object({
   start: z.string(),
   end: z.string(),
-  /** Nobody covers a `gap`, though a shift runs at the site, nor `noShift`. */
-  state: z.enum(['several', 'one', 'gap', 'noShift']),
+  state: z.enum(SPAN_STATES),
   count: z.int(),
   /** The first few. */
   names: z.array(z.string()).max(NAMES_PER_SPAN),

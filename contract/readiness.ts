@@ -74,7 +74,6 @@ export type SiteCover = z.infer<typeof siteCoverSchema>;
 export const readinessSchema = z.object({
   sites: z.array(siteCoverSchema),
   responders: z.array(responderSchema),
-  checkedAt: instant,
 });
 export type Readiness = z.infer<typeof readinessSchema>;
 

@@ -2,7 +2,6 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Cover, Readiness, SiteCover } from '@/contract/readiness';
 import { ROLES, type Tier } from '@/contract/vocabulary';
 import type { ServerContext } from '../context';
-import { iso } from '../database/instants';
 import { chooseRecipients } from '../recipients/choose';
 import { wallTime } from '../shifts/duty';
 import { openSitesOf } from '../sites/find';
@@ -19,9 +18,8 @@ export async function checkReadiness(
   ctx: ServerContext,
   schoolId: string
 ): Promise<Readiness> {
-  const now = ctx.clock.now();
   const { staff, timeZone } = ctx.rosters.of(schoolId);
-  const at = wallTime(now, timeZone);
+  const at = wallTime(ctx.clock.now(), timeZone);
   const responders = await respondersAmong(ctx, staff);
   const inReach = new Set(
     responders.filter(({ reach }) => reach === 'reachable').map(({ id }) => id)
@@ -49,5 +47,5 @@ export async function checkReadiness(
     sites.push({ id: siteId, name, covers });
     await nextTurn();
   }
-  return { sites, responders, checkedAt: iso(now) };
+  return { sites, responders };
 }

@@ -11,6 +11,7 @@ import { ROLES, type Role } from '@/contract/vocabulary';
 import { chooseRecipients } from '../recipients/choose';
 import type { Roster, Staffer } from '../recipients/roster';
 import { covers, type ShiftRule } from '../shifts/duty';
+import { quietUntil } from './quietUntil';
 
 interface Timetable {
   siteId: string;
@@ -33,10 +34,11 @@ interface Comeback {
   time: string;
 }
 
-function comebacksOf(staff: Staffer[], zone: string): Comeback[] {
+function comebacksOf(staff: Staffer[], now: number, zone: string): Comeback[] {
   return staff.flatMap(person => {
-    if (!person.doNotDisturb || !person.doNotDisturbUntil) return [];
-    const end = DateTime.fromISO(person.doNotDisturbUntil, { zone });
+    const until = quietUntil(person, now);
+    if (!until) return [];
+    const end = DateTime.fromISO(until, { zone });
     return {
       person: { ...person, doNotDisturb: false },
       date: end.toISODate()!,
@@ -127,7 +129,7 @@ export async function coverageOf(
   const staff = roster.staff.filter(person =>
     person.shifts.some(shift => shift.siteId === siteId)
   );
-  const comebacks = comebacksOf(staff, roster.timeZone);
+  const comebacks = comebacksOf(staff, now, roster.timeZone);
   const today = DateTime.fromMillis(now, { zone: roster.timeZone });
   const weeks = ROLES.map((role): CoverageWeek => ({ role, days: [] }));
 

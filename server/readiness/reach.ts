@@ -10,6 +10,7 @@ import type { DevicePlatform } from '@/contract/vocabulary';
 import type { ServerContext } from '../context';
 import { iso } from '../database/instants';
 import type { Staffer } from '../recipients/roster';
+import { quietUntil } from './quietUntil';
 
 const PEOPLE_PER_TURN = 200;
 
@@ -73,7 +74,7 @@ export async function respondersAmong(
       roles: person.roles,
       mainSiteId: person.mainSiteId,
       doNotDisturb: person.doNotDisturb,
-      doNotDisturbUntil: person.doNotDisturbUntil,
+      doNotDisturbUntil: quietUntil(person, ctx.clock.now()),
       reach: devices[0]?.reach ?? 'noDevice',
       devices,
     });

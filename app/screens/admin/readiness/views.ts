@@ -1,0 +1,2 @@
+export const VIEWS = ['sites', 'people', 'dates'] as const;
+export type ViewName = (typeof VIEWS)[number];

@@ -1,0 +1,56 @@
+export default {
+  none: 'No drills yet',
+  noneDetail:
+    'A drill rings the team for real and shows whether help arrives within 3 minutes.',
+  older: 'Show older drills',
+  scorecard: 'Drill scorecard',
+  start: {
+    title: 'Start a drill',
+    submit: 'Ring now',
+    warning: 'Phones ring for real, marked DRILL. A real SOS silences it.',
+    blocked:
+      'A real emergency is active. No drill can start until it is closed.',
+    level: 'Level',
+    place: 'Place (optional)',
+  },
+  end: {
+    action: 'End drill',
+    title: 'End this drill?',
+    message: 'Every alarm stops and the scorecard becomes final.',
+  },
+  openLive: 'Open live',
+  startedBy: '{{when}}, started by {{name}}',
+  result: {
+    running: 'DRILL in progress',
+    met: 'Target met',
+    missed: 'Target missed',
+    interrupted: 'Interrupted',
+  },
+  verdict: {
+    running: 'Times appear as the team reports them.',
+    met: 'Help was in place within 3 minutes.',
+    missed: 'Not everything was recorded within 3 minutes.',
+    interrupted: 'A real SOS silenced this drill, so it is not scored.',
+  },
+  times: 'Times against 3 minutes',
+  stage: {
+    seen: 'Seen',
+    accepted: 'Accepted',
+    arrived: 'Arrived',
+    aed: 'AED there',
+  },
+  inTime: '{{time}}, in time',
+  late: '{{time}}, late',
+  notYet: 'Not yet',
+  never: 'Not recorded',
+  reached: 'Reached',
+  whoWasReached: 'Reached: {{reached}} of {{alerted}}',
+  seenAfter: 'seen after {{time}}',
+  response: {
+    notReached: 'Not reached',
+    reached: 'Reached, not seen',
+    seen: 'Seen after {{time}}, no answer',
+    declined: 'Declined after {{time}}',
+    accepted: 'Accepted after {{time}}',
+  },
+};

@@ -1,0 +1,18 @@
+export default {
+  unanswered: 'Unanswered',
+  inHand: 'In hand',
+  quietSites: 'Quiet sites',
+  none: 'No active emergencies',
+  noneDetail: 'An SOS from any site appears here by itself.',
+  noneKnown: 'No emergency was active at the last contact',
+  notLive: 'This screen is not live',
+  notLiveDetail: 'A new SOS cannot appear until the connection is back.',
+  nobodyInCharge: 'Nobody has taken charge',
+  sites: 'Sites',
+  quiet: 'Quiet',
+  drill: 'Drill in progress',
+  active_one: '1 emergency',
+  active_other: '{{count}} emergencies',
+  gaps_one: '1 gap in cover',
+  gaps_other: '{{count}} gaps in cover',
+};
