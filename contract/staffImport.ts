@@ -49,6 +49,10 @@ const importRowSchema = importedDetailsSchema.extend({
 });
 export type ImportRow = z.infer<typeof importRowSchema>;
 
+export function altersStaff({ action }: ImportRow): boolean {
+  return action === 'add' || action === 'change';
+}
+
 export const importResultSchema = z.object({
   rows: z.array(importRowSchema),
   problems: z.array(importProblemSchema),

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { meSchema } from '../account';
 import { joinBody, newSchoolBody, schoolBody, schoolSchema } from '../school';
 import type { EndpointTable } from './endpoint';
@@ -26,6 +27,11 @@ export const schoolsApi = {
     access: 'admin',
     body: schoolBody.partial(),
     reply: schoolSchema,
+  },
+  'GET /time-zones': {
+    summary: 'The time zones that a school can choose from',
+    access: 'admin',
+    reply: z.object({ rows: z.array(z.string()) }),
   },
   'POST /school/invite-code': {
     summary: 'Replace the invite code',

@@ -7,10 +7,6 @@ export default {
   templateName: 'aidbell-staff.csv',
   templateHeader: 'Name,Email,Roles,Site,Shifts',
   guideTitle: 'What to write',
-  guideRoles: 'Roles',
-  guideRoleWords: 'First aid, AED, Medicine, Coordinator',
-  guideSites: 'Site',
-  guideShifts: 'Shifts',
   guideMissing:
     'Sites and shifts that the school lacks can be added from the preview.',
   pasteTitle: 'Or paste from a spreadsheet',
@@ -24,8 +20,10 @@ export default {
   apply_one: 'Import {{count}} person',
   apply_other: 'Import {{count}} people',
   applyBlocked: 'Import',
-  done_one: '{{count}} person imported. Send them the invite link.',
-  done_other: '{{count}} people imported. Send them the invite link.',
+  done_one: '{{count}} person imported',
+  done_other: '{{count}} people imported',
+  next: 'Now send them this link. They sign in with the address in your list, confirm the school, and have their roles.',
+  discard: 'The rows you pasted have not been imported.',
   blocked: 'Nothing is imported until every problem is fixed.',
   upToDate: 'The school already matches this list. There is nothing to import.',
   ready:

@@ -7,10 +7,6 @@ export default {
   templateName: 'aidbell-personale.csv',
   templateHeader: 'Nome;Email;Ruoli;Sede;Turni',
   guideTitle: 'Che cosa scrivere',
-  guideRoles: 'Ruoli',
-  guideRoleWords: 'Primo soccorso, DAE, Farmaci, Coordinatore',
-  guideSites: 'Sede',
-  guideShifts: 'Turni',
   guideMissing:
     'Le sedi e i turni che mancano si possono aggiungere dall’anteprima.',
   pasteTitle: 'Oppure incolla da un foglio di calcolo',
@@ -24,8 +20,10 @@ export default {
   apply_one: 'Importa {{count}} persona',
   apply_other: 'Importa {{count}} persone',
   applyBlocked: 'Importa',
-  done_one: '{{count}} persona importata. Inviale il link di invito.',
-  done_other: '{{count}} persone importate. Invia loro il link di invito.',
+  done_one: '{{count}} persona importata',
+  done_other: '{{count}} persone importate',
+  next: 'Ora invia loro questo link. Accedono con l’indirizzo dell’elenco, confermano la scuola e hanno i loro ruoli.',
+  discard: 'Le righe incollate non sono state importate.',
   blocked: 'Non viene importato nulla finché resta un problema.',
   upToDate:
     'La scuola corrisponde già a questo elenco. Non c’è nulla da importare.',

@@ -66,6 +66,11 @@ export function schoolRoutes(api: Api, ctx: ServerContext): void {
     return school;
   });
 
+  // Phones have no such list of their own.
+  api.on('GET /time-zones', () => ({
+    rows: Intl.supportedValuesOf('timeZone'),
+  }));
+
   api.on('POST /school/invite-code', ({ member }) => {
     db.transaction(() => {
       db.run(

@@ -1,4 +1,4 @@
-import type { ImportProblem } from '@/contract/staffImport';
+import { altersStaff, type ImportProblem } from '@/contract/staffImport';
 import { activeMember } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
@@ -31,9 +31,7 @@ export function staffImportRoutes(api: Api, ctx: ServerContext): void {
 
     if (!query.preview) {
       if (problems.length) throw refuse(problems);
-      const due = rows.filter(
-        ({ shown }) => shown.action === 'add' || shown.action === 'change'
-      );
+      const due = rows.filter(({ shown }) => altersStaff(shown));
       if (due.length) applyImport(ctx, actor, due);
       announceStaffChange(
         ctx,
