@@ -13,7 +13,8 @@ import { LinkBadge } from './LinkBadge';
 export interface AppBarProps {
   title: string;
   subtitle?: string;
-  back?: boolean;
+  /** True leaves the screen; a function goes back within it. */
+  back?: boolean | (() => void);
   actions?: ReactNode;
   tone?: Tone;
 }
@@ -52,7 +53,7 @@ export function AppBar({
             icon="arrow-left"
             label={t('common.back')}
             color={color}
-            onPress={navigation.goBack}
+            onPress={back === true ? navigation.goBack : back}
           />
         )}
         <View style={[styles.titles, !back && styles.inset]}>

@@ -12,7 +12,8 @@ import { Layer } from './Layer';
 
 interface Props {
   title: string;
-  onClose: () => void;
+  /** Without it, only the actions lead out. */
+  onClose?: () => void;
   actions?: ReactNode;
   /** False when the children bring a list of their own. */
   scroll?: boolean;
@@ -36,7 +37,7 @@ export function Dialog({
     <Layer label={title} onClose={onClose}>
       <View
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={() => onClose?.()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.stage}>

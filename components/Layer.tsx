@@ -1,11 +1,7 @@
-import {
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 export interface LayerProps {
   label: string;
@@ -30,16 +26,7 @@ export function Layer({
     if (urgent) Keyboard.dismiss();
   }, [urgent]);
 
-  const goBack = useEffectEvent(() => {
-    onClose?.();
-    return true;
-  });
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () =>
-      goBack()
-    );
-    return () => listener.remove();
-  }, []);
+  useHardwareBack(onClose);
 
   const layer = (
     <View

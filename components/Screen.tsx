@@ -25,11 +25,11 @@ export function Screen({
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { left, right, bottom } = useSafeAreaInsets();
-  // A screen without a back button sits on the tab bar, which clears the edge.
+  // The other screens sit on the tab bar, which clears the bottom edge.
   const edges = {
     paddingLeft: left,
     paddingRight: right,
-    paddingBottom: bar.back ? bottom : 0,
+    paddingBottom: bar.back === true ? bottom : 0,
   };
   return (
     <KeyboardAvoidingView

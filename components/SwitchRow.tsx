@@ -12,6 +12,9 @@ interface Props extends FieldProps<boolean> {
   disabled?: boolean;
   /** A change is on its way to the server. */
   busy?: boolean;
+  /** Looks fixed, yet still takes a press, so that it can say why. */
+  locked?: boolean;
+  compact?: boolean;
 }
 
 /** The whole row is the switch. */
@@ -24,6 +27,8 @@ export function SwitchRow({
   error,
   disabled,
   busy,
+  locked,
+  compact,
   style,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
@@ -36,19 +41,28 @@ export function SwitchRow({
         aria-busy={busy}
         disabled={disabled}
         onPress={() => !busy && onChange(!value)}
-        style={styles.row}
+        style={[styles.row, compact && styles.compact]}
       >
         {icon && (
           <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
         )}
         <View style={styles.text}>
-          <Text variant="bodyLarge">{label}</Text>
-          {hint ? <Muted variant="bodySmall">{hint}</Muted> : null}
+          <Text
+            variant={compact ? 'labelMedium' : 'bodyLarge'}
+            style={compact && styles.tight}
+          >
+            {label}
+          </Text>
+          {hint ? (
+            <Muted variant="bodySmall" style={compact && styles.tight}>
+              {hint}
+            </Muted>
+          ) : null}
         </View>
         <View
           style={[
             styles.track,
-            disabled && styles.disabled,
+            (disabled || locked) && styles.disabled,
             {
               alignItems: value ? 'flex-end' : 'flex-start',
               backgroundColor: value ? colors.primary : colors.surfaceVariant,
@@ -67,7 +81,7 @@ export function SwitchRow({
             >
               {value && (
                 <Icon
-                  source={disabled ? 'lock' : 'check'}
+                  source={locked ? 'lock' : 'check'}
                   size={16}
                   color={colors.primary}
                 />
@@ -88,6 +102,8 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     borderRadius: SPACE.sm,
   },
+  compact: { maxWidth: 190, gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+  tight: { textAlign: 'right', letterSpacing: 0 },
   text: { flexGrow: 1, flexShrink: 1 },
   track: {
     width: 52,

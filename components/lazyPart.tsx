@@ -1,4 +1,5 @@
 import {
+  Fragment,
   useEffect,
   useState,
   type ComponentType,
@@ -15,7 +16,7 @@ import { Loading } from './Loading';
  */
 export function lazyPart<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
-  Frame?: ComponentType<NoInfer<Props> & { children: ReactNode }>
+  Frame: ComponentType<{ children: ReactNode }> = Fragment
 ): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
 
@@ -51,6 +52,6 @@ export function lazyPart<Props extends object>(
     ) : (
       <Loading />
     );
-    return Frame ? <Frame {...props}>{waiting}</Frame> : waiting;
+    return <Frame>{waiting}</Frame>;
   };
 }

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useFormik } from 'formik';
 import type { ZodType } from 'zod';
 import { fieldProblems, type FieldProblem } from '@/contract/fields';
-import { toFailure, type ApiFailure } from './failure';
+import { toFailure, type ApiFailure, type FailureCode } from './failure';
 
 export interface FormOptions<Values, Parsed> {
   schema: ZodType<Parsed>;
   initial: Values;
   onSubmit: (parsed: Parsed) => unknown;
+  /** Refusals that belong under a field. */
+  blame?: Partial<Record<FailureCode, keyof NoInfer<Values>>>;
 }
 
 /** Ready to spread on any field. */
@@ -43,6 +45,7 @@ export function useForm<Values extends object, Parsed>({
   schema,
   initial,
   onSubmit,
+  blame,
 }: FormOptions<Values, Parsed>): Form<Values> {
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState<{
@@ -66,15 +69,21 @@ export function useForm<Values extends object, Parsed>({
   });
   const { values } = formik;
   const names = Object.keys(values) as (keyof Values & string)[];
-  const serverProblems: Problems = attempt?.failure.fields ?? {};
 
-  function problemOf(name: keyof Values & string): FieldProblem | undefined {
+  function serverErrorOf(name: keyof Values & string): string | undefined {
+    if (!attempt) return undefined;
+    const { code, fields } = attempt.failure;
+    if (blame?.[code] === name) return t(`errors.${code}`);
+    return fields?.[name] && t(`validation.${fields[name]}`);
+  }
+
+  function errorOf(name: keyof Values & string): string | undefined {
     if (formik.submitCount === 0) return undefined;
-    const unchanged = attempt?.sent[name] === values[name];
-    return (
-      (formik.errors as Problems)[name] ??
-      (unchanged ? serverProblems[name] : undefined)
-    );
+    const problem = (formik.errors as Problems)[name];
+    if (problem) return t(`validation.${problem}`);
+    return attempt?.sent[name] === values[name]
+      ? serverErrorOf(name)
+      : undefined;
   }
 
   function set(name: string, value: unknown): void {
@@ -89,21 +98,15 @@ export function useForm<Values extends object, Parsed>({
     values,
     set,
     submit,
-    field(name) {
-      const problem = problemOf(name);
-      return {
-        value: values[name],
-        onChange: value => set(name, value),
-        error: problem && t(`validation.${problem}`),
-        onSubmit: submit,
-      };
-    },
+    field: name => ({
+      value: values[name],
+      onChange: value => set(name, value),
+      error: errorOf(name),
+      onSubmit: submit,
+    }),
     submitting: formik.isSubmitting,
     dirty: formik.dirty,
-    refused: names.some(problemOf),
-    failure:
-      attempt && !names.some(name => serverProblems[name])
-        ? attempt.failure
-        : null,
+    refused: names.some(errorOf),
+    failure: attempt && !names.some(serverErrorOf) ? attempt.failure : null,
   };
 }

@@ -1,4 +1,5 @@
 export default {
+  tabs: { Home: 'Home', Log: 'Log', Admin: 'Admin', Settings: 'Settings' },
   save: 'Save',
   cancel: 'Cancel',
   close: 'Close',

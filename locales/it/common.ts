@@ -1,4 +1,10 @@
 export default {
+  tabs: {
+    Home: 'Home',
+    Log: 'Registro',
+    Admin: 'Gestione',
+    Settings: 'Impostazioni',
+  },
   save: 'Salva',
   cancel: 'Annulla',
   close: 'Chiudi',

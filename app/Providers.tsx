@@ -1,0 +1,69 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { StatusBar } from 'expo-status-bar';
+import { SvgIcon } from '@/components/SvgIcon';
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import {
+  AppearanceProvider,
+  useAppearance,
+} from '@/contexts/AppearanceContext';
+import { ServicesProvider } from '@/contexts/ServicesContext';
+import { SnackbarProvider } from '@/contexts/SnackbarContext';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { Services } from '@/services/createServices';
+
+const PAPER_SETTINGS = { icon: SvgIcon };
+
+function Themed({ children }: { children: ReactNode }): ReactElement {
+  const system = useColorScheme();
+  const chosen = useAppearance().scheme.value;
+  const dark = (chosen === 'system' ? system : chosen) === 'dark';
+  const still = useReducedMotion();
+  const language = useLanguage();
+  const theme = useMemo(
+    () => ({
+      ...(dark ? DARK_THEME : LIGHT_THEME),
+      animation: { scale: still ? 0 : 1 },
+    }),
+    [dark, still]
+  );
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
+  }, [language, dark]);
+
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      {/* PaperProvider notices reduced motion only when the setting changes. */}
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    </PaperProvider>
+  );
+}
+
+interface Props {
+  services: Services;
+  children: ReactNode;
+}
+
+export function Providers({ services, children }: Props): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesProvider services={services}>
+        <AppearanceProvider>
+          <Themed>
+            <SnackbarProvider>{children}</SnackbarProvider>
+          </Themed>
+        </AppearanceProvider>
+      </ServicesProvider>
+    </SafeAreaProvider>
+  );
+}
