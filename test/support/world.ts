@@ -52,6 +52,7 @@ class World {
       mailer: this.mailbox,
       push: this.push,
       clock: this.clock,
+      afterApi: app => (this.app = app),
       log: pino({}, { write: line => this.logLines.push(line) }),
     });
     await once(this.server.http.listen(this.port, '127.0.0.1'), 'listening');
