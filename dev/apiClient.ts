@@ -18,7 +18,7 @@ export class Refused extends Error {
   readonly error: ErrorBody['error'] | undefined;
 
   constructor(key: string, status: number, text: string) {
-    super(`${key} answered ${status}: ${text}`);
+    super(`${key} answered ${status}: ${text.slice(0, 200)}`);
     this.status = status;
     this.error = (JSON.parse(text) as Partial<ErrorBody>).error;
   }

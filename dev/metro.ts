@@ -1,23 +1,9 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from './freePort';
 
 /** Where a development build on a phone looks first. */
 const USUAL_PORT = 8081;
-
-async function freePort(wanted: number): Promise<number> {
-  const probe = createServer().listen(wanted, '127.0.0.1');
-  try {
-    await once(probe, 'listening');
-  } catch (error) {
-    if (wanted === 0) throw error;
-    return freePort(0);
-  }
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /**
  * Starts Expo's bundler, which ends with this process, and answers with its

@@ -9,11 +9,11 @@ import {
   type ServerOptions,
 } from '@/server/createServer';
 import { openDatabase } from '@/server/database/open';
-import { createApiClient } from './apiClient';
 import { controlRoutes, type StandIns } from './controls';
 import { createMailbox } from './mailbox';
 import { createMovableClock, type MovableClock } from './movableClock';
 import { createRecordingPush } from './recordingPush';
+import { signInThrough, type SignIn } from './signIn';
 
 interface DevServerOptions extends Pick<
   ServerOptions,
@@ -26,16 +26,12 @@ interface DevServerOptions extends Pick<
   clock?: MovableClock;
 }
 
-export interface DevServer extends AidbellServer, StandIns {
+export interface DevServer extends AidbellServer, StandIns, SignIn {
   port: number;
   /** Where this machine reaches the server. */
   origin: string;
   /** Gets the requests that the API does not answer. */
   pages: Router;
-  /** Asks for a sign-in code as the app does, and reads it in the mailbox. */
-  requestCode(email: string): Promise<string>;
-  /** Goes through the real sign-in, and answers with the session token. */
-  signIn(email: string): Promise<string>;
 }
 
 /** The real server, listening, with stand-ins for mail, push and the clock. */
@@ -66,14 +62,6 @@ export async function startDevServer({
   await once(server.http.listen(wantedPort, host), 'listening');
   const { port } = server.http.address() as AddressInfo;
   const origin = `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${port}`;
-  const api = createApiClient(origin);
-
-  async function requestCode(email: string): Promise<string> {
-    await api('POST /auth/codes', { body: { email } });
-    const code = mailbox.codeFor(email);
-    if (!code) throw new Error(`No sign-in code was mailed to ${email}.`);
-    return code;
-  }
 
   return {
     ...server,
@@ -83,11 +71,7 @@ export async function startDevServer({
     port,
     origin,
     pages,
-    requestCode,
-    async signIn(email) {
-      const body = { email, code: await requestCode(email) };
-      return (await api('POST /auth/session', { body })).token;
-    },
+    ...signInThrough(origin, mailbox),
     async close() {
       await server.close();
       database.close();

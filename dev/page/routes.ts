@@ -4,7 +4,6 @@ import { email } from '@/contract/fields';
 import { activeMember } from '@/server/accounts/sessions';
 import { invalid } from '@/server/http/refusal';
 import { codeIn, linkIn } from '../mailbox';
-import { signInPath } from '../signInPath';
 import type { DevServer } from '../startDevServer';
 
 const SHOWN_PEOPLE = 60;
@@ -14,7 +13,7 @@ const SHOWN_MAILS = 20;
 export function pageRoutes({
   context: { db },
   mailbox,
-  requestCode,
+  requestLink,
 }: DevServer): Router {
   // Setting up the demo school sent mail that nobody needs to read.
   mailbox.messages.length = 0;
@@ -52,6 +51,8 @@ export function pageRoutes({
     .get('/dev/sign-in', async (request, response) => {
       const address = email.safeParse(request.query.as).data;
       if (!address) throw invalid({ as: 'invalid' });
-      response.redirect(signInPath(address, await requestCode(address)));
+      // Without its origin, the link stays on this person's own.
+      const { pathname, hash } = new URL(await requestLink(address));
+      response.redirect(pathname + hash);
     });
 }

@@ -78,7 +78,7 @@
         <span
           ><code data-text="code"></code><small data-text="to"></small
         ></span>
-        <a class="open" target="_blank">Follow link</a>
+        <a class="open" target="_blank">Open</a>
       </li>
     </template>
   </body>

@@ -1,7 +1,8 @@
-import type {
-  Browser,
-  BrowserContext,
-  BrowserContextOptions,
+import {
+  expect,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
 } from '@playwright/test';
 
 /** Chromium's own notes on a refused call or a cut link, which tests cause. */
@@ -48,6 +49,7 @@ export function createWindows(browser: Browser) {
       watch(context, new URL(url).origin);
       const page = await context.newPage();
       await page.goto(url);
+      expect(complaints, 'the app loads').toEqual([]);
       return page;
     },
     async closeAll() {

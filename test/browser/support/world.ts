@@ -75,8 +75,7 @@ export async function startWorld(windows: Windows) {
       { path, ...options }: BrowserContextOptions & { path?: string } = {}
     ) {
       const earlier = sessionsOf(email).map(session => session.id);
-      await server.requestCode(email);
-      const page = await windows.open(server.mailbox.linkFor(email)!, options);
+      const page = await windows.open(await server.requestLink(email), options);
       await expect
         .poll(
           () =>
