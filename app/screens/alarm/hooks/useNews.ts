@@ -42,7 +42,9 @@ export function useNews(
     const now = emergencies.find(each => each.id === id);
     if (!now) return true;
     return (
-      now.callOuts.some(call => call.id === key && !call.open) &&
+      now.callOuts.some(
+        call => call.id === key && !call.open && call.answeredById !== member.id
+      ) &&
       now.alerts.some(
         alert =>
           alert.callOutId === key &&

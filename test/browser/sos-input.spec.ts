@@ -1,0 +1,153 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, expectAccessible, hold, test } from './support';
+import {
+  alarmOn,
+  button,
+  holdButton,
+  level,
+  openPair,
+  raise,
+  reportOn,
+  respondersOn,
+  shown,
+} from './support/rescue';
+
+/** Reaches a control with Tab alone. */
+async function tabTo(page: Page, control: Locator) {
+  await expect(control).toBeEnabled();
+  for (let presses = 0; presses < 40; presses++) {
+    if (await control.evaluate(node => node === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+  }
+  throw new Error(`Tab never reached ${control}`);
+}
+
+async function press(page: Page, control: Locator, key = 'Enter') {
+  await tabTo(page, control);
+  await page.keyboard.press(key);
+}
+
+test('the whole rescue works by keyboard alone', async ({ world }) => {
+  const { anna, bruno } = await openPair(world);
+
+  await tabTo(anna, anna.getByRole('textbox', { name: 'Place' }));
+  await anna.keyboard.type('Gym');
+  await press(anna, level(anna, 'Conscious'), 'Space');
+  await press(anna, holdButton(anna));
+  await expectAccessible(anna);
+  await press(anna, button(anna, 'Send SOS'));
+
+  await expect(alarmOn(bruno)).toContainText('Gym');
+  await expect(respondersOn(anna)).toHaveText([/Notified/]);
+  await tabTo(bruno, button(bruno, 'Accept'));
+  await expect(respondersOn(anna)).toHaveText([/Seen/]);
+  await bruno.keyboard.press('Enter');
+  await press(bruno, button(bruno, 'Record: Arrived'));
+
+  await press(bruno, button(bruno, 'Add step'));
+  await press(
+    bruno,
+    bruno.getByRole('radio', { name: 'First aid given' }),
+    'Space'
+  );
+  await tabTo(bruno, bruno.getByRole('textbox', { name: /Details/ }));
+  await bruno.keyboard.type('Ice pack');
+  await press(bruno, button(bruno, 'Add step'));
+  await expect(reportOn(anna)).toContainText(
+    /Arrived.*First aid givenIce pack/
+  );
+
+  await press(bruno, button(bruno, 'Close'));
+  await press(
+    bruno,
+    bruno.getByRole('radio', { name: 'Returned to class' }),
+    'Space'
+  );
+  await press(bruno, button(bruno, 'Close emergency'));
+  await expect(bruno).toHaveURL(/\/log$/);
+  await expect(shown(anna, 'This emergency has ended')).toBeVisible();
+});
+
+test('holding Space sends, like holding the button', async ({ world }) => {
+  const school = await world.school();
+  const anna = await world.open(await school.hire('Anna Conti'));
+  await press(anna, level(anna, 'Conscious'));
+  await tabTo(anna, holdButton(anna));
+
+  await anna.keyboard.down('Space');
+  await expect(anna.getByRole('timer')).toBeVisible();
+  await anna.keyboard.up('Space');
+
+  await expect(anna.getByRole('dialog')).toHaveCount(0);
+});
+
+test('an early release sends nothing, and a drifting finger still sends', async ({
+  world,
+}) => {
+  const school = await world.school();
+  const anna = await world.open(await school.hire('Anna Conti'), {
+    hasTouch: true,
+    isMobile: true,
+  });
+  await level(anna, 'Conscious').tap();
+
+  await hold(holdButton(anna), shown(anna, 'Keep holding…'));
+  await expect(shown(anna, 'Not sent. Hold for 2 seconds.')).toBeVisible();
+  expect((await school.head.api('GET /emergencies')).rows).toEqual([]);
+
+  const { x, y } = (await holdButton(anna).boundingBox())!;
+  const finger = await anna.context().newCDPSession(anna);
+  await finger.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 60, y: y + 30 }],
+  });
+  for (const drift of [10, 40, 90]) {
+    await finger.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: x + 60 + drift, y: y + 30 - drift }],
+    });
+  }
+  await expect(anna.getByRole('timer')).toBeVisible();
+  await finger.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  expect((await school.head.api('GET /emergencies')).rows).toHaveLength(1);
+});
+
+test('on a small phone no banner moves a button, and Cancel is not where Send was', async ({
+  world,
+}) => {
+  const school = await world.school();
+  const [{ id, name }] = school.sites;
+  await school.head.api('PATCH /sites/:id', {
+    params: { id },
+    body: { name, places: ['Gym', 'Canteen'] },
+  });
+  const anna = await world.open(await school.hire('Anna Conti'));
+  await level(anna, 'Conscious').click();
+  const controls = [
+    ...(await anna.getByRole('radio').all()),
+    holdButton(anna),
+    button(anna, 'Call 112'),
+  ];
+  const places = () =>
+    Promise.all(controls.map(control => control.boundingBox()));
+  for (const control of controls)
+    await expect(control).toBeInViewport({ ratio: 1 });
+  const before = await places();
+  const send = (await holdButton(anna).boundingBox())!;
+
+  for (const each of ['conscious', 'coordinator'] as const) {
+    await school.head.api('POST /emergencies', {
+      body: { level: each, siteId: id },
+    });
+  }
+  await expect(button(anna, '1 more notice')).toBeVisible();
+  expect(await places()).toEqual(before);
+  await expectAccessible(anna);
+
+  await raise(anna, 'Conscious');
+  const cancel = (await button(anna, 'Cancel SOS').boundingBox())!;
+  expect(cancel.y).toBeGreaterThan(send.y + send.height);
+});
