@@ -1,0 +1,10 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+// scriptedServer.ts plays the other end of both.
+jest.mock('axios', () => ({ request: jest.fn() }));
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
