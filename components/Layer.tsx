@@ -1,7 +1,14 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useLayer } from './layers';
 
 export interface LayerProps {
   label: string;
@@ -11,6 +18,8 @@ export interface LayerProps {
   onClose?: () => void;
   children: ReactNode;
 }
+
+const WithinUrgent = createContext(false);
 
 /**
  * Covers the app. It is not a system modal, because one of those would also
@@ -22,21 +31,29 @@ export function Layer({
   onClose,
   children,
 }: LayerProps): ReactElement {
+  const covered = useLayer(use(WithinUrgent) || urgent ? 1 : 0);
+  useHardwareBack(onClose, !covered);
   useEffect(() => {
     if (urgent) Keyboard.dismiss();
   }, [urgent]);
 
-  useHardwareBack(onClose);
-
   const layer = (
     <View
-      aria-modal
+      aria-modal={!covered}
+      aria-hidden={covered}
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
-      {urgent ? <Portal.Host>{children}</Portal.Host> : children}
+      {children}
     </View>
   );
-  return urgent ? layer : <Portal>{layer}</Portal>;
+  if (!urgent) return <Portal>{layer}</Portal>;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <WithinUrgent value>
+        <Portal.Host>{layer}</Portal.Host>
+      </WithinUrgent>
+    </View>
+  );
 }

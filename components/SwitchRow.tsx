@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     borderRadius: SPACE.sm,
   },
-  compact: { maxWidth: 190, gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+  compact: { width: 168, gap: SPACE.sm, paddingHorizontal: SPACE.sm },
   tight: { textAlign: 'right', letterSpacing: 0 },
   text: { flexGrow: 1, flexShrink: 1 },
   track: {

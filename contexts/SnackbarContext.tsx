@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { FORM_WIDTH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -38,9 +38,18 @@ export function SnackbarProvider({
     return { say, sayFailure: error => say(failureText(error)) };
   }, [failureText]);
   useAnnouncement(message?.text ?? '');
+
+  // One with a button would otherwise lie over Hold to send.
+  function clearTheWay(): boolean {
+    if (message?.action) setMessage(undefined);
+    return false;
+  }
+
   return (
     <Context value={messenger}>
-      {children}
+      <View style={styles.app} onStartShouldSetResponderCapture={clearTheWay}>
+        {children}
+      </View>
       {message && (
         <Snackbar
           key={message.id}
@@ -67,6 +76,7 @@ export function useSnackbar(): Messenger {
 }
 
 const styles = StyleSheet.create({
+  app: { flex: 1 },
   // Clear of the tab bar and of a floating or pinned button.
   wrapper: { bottom: 136, alignItems: 'center' },
   bar: { maxWidth: FORM_WIDTH, width: '92%' },

@@ -12,6 +12,7 @@ import EmergencyScreen from '@/app/screens/emergency/EmergencyScreen';
 import { wipeAddress } from '@/app/screens/entry/links';
 import { TestAlarmDialog } from '@/app/screens/settings/modals/TestAlarmDialog';
 import { guardScreen } from '@/components/CrashGuard';
+import { UnderLayers } from '@/components/UnderLayers';
 import { useAppTheme, type AppTheme } from '@/constants/theme';
 import { useOpenRequests } from '@/hooks/useOpenRequests';
 import { fetchAhead, LogDetail, Scorecard, StaffImport } from './lazyScreens';
@@ -66,23 +67,25 @@ export function MemberRoutes({
       onReady={() => setReady(true)}
     >
       <Portal.Host>
-        <Stack.Navigator
-          screenLayout={guardScreen}
-          screenOptions={{
-            headerShown: false,
-            animation: theme.animation.scale ? 'default' : 'none',
-          }}
-        >
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen
-            name="Emergency"
-            component={EmergencyScreen}
-            getId={({ params }) => params.id}
-          />
-          <Stack.Screen name="LogDetail" component={LogDetail} />
-          <Stack.Screen name="StaffImport" component={StaffImport} />
-          <Stack.Screen name="Scorecard" component={Scorecard} />
-        </Stack.Navigator>
+        <UnderLayers>
+          <Stack.Navigator
+            screenLayout={guardScreen}
+            screenOptions={{
+              headerShown: false,
+              animation: theme.animation.scale ? 'default' : 'none',
+            }}
+          >
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen
+              name="Emergency"
+              component={EmergencyScreen}
+              getId={({ params }) => params.id}
+            />
+            <Stack.Screen name="LogDetail" component={LogDetail} />
+            <Stack.Screen name="StaffImport" component={StaffImport} />
+            <Stack.Screen name="Scorecard" component={Scorecard} />
+          </Stack.Navigator>
+        </UnderLayers>
         <TestAlarmDialog />
         {children}
       </Portal.Host>

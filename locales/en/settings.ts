@@ -61,7 +61,7 @@ export default {
     meaning: 'You get no alarms while this is on.',
     lastResort:
       'You get no alarms, except as an administrator when nobody else is available or answers.',
-    lastResortShort: 'Except as last resort',
+    lastResortShort: 'Last resort only',
     locked: 'Allow notifications before you switch off do not disturb.',
     until: 'Until {{date}}',
     noEnd: 'No end set',

@@ -62,7 +62,7 @@ export default {
     meaning: 'Finché è attivo non ricevi allarmi.',
     lastResort:
       'Non ricevi allarmi, tranne come amministratore quando nessun altro è disponibile o risponde.',
-    lastResortShort: 'Salvo ultima risorsa',
+    lastResortShort: 'Ultima risorsa',
     locked: 'Consenti le notifiche prima di disattivare Non disturbare.',
     until: 'Fino al {{date}}',
     noEnd: 'Senza scadenza',
