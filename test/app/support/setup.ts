@@ -8,3 +8,9 @@ jest.mock(
 // scriptedServer.ts plays the other end of both.
 jest.mock('axios', () => ({ request: jest.fn() }));
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+
+// Its check for the native module would log an error in every test.
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens: () => {},
+}));
