@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { parseEnv } from 'node:util';
 import express from 'express';
 import * as z from 'zod';
 
@@ -87,8 +88,13 @@ export type Settings = z.infer<typeof everything> & StorageSettings;
 function read<Values extends z.infer<typeof storage>>(
   schema: z.ZodType<Values>
 ): Values & StorageSettings {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-  const given = Object.entries(process.env).filter(([, value]) => value);
+  // Unlike loadEnvFile, TextDecoder drops the byte-order mark that editors add.
+  const saved =
+    existsSync('.env') &&
+    parseEnv(new TextDecoder().decode(readFileSync('.env')));
+  const given = Object.entries({ ...saved, ...process.env }).filter(
+    ([, value]) => value
+  );
   const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error) {
     const lines = error.issues.map(

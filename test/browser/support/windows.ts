@@ -5,8 +5,13 @@ import {
   type BrowserContextOptions,
 } from '@playwright/test';
 
-/** Chromium's own notes on a refused call or a cut link, which tests cause. */
-const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+const EXPECTED = [
+  // Chromium's own notes on a refused call or a cut link, which tests cause.
+  /^Failed to load resource/,
+  /^WebSocket connection to/,
+  // Paper asks for the native driver on every platform, with no way to opt out.
+  /^Animated: `useNativeDriver` is not supported/,
+];
 // In a development bundle, libraries warn about each other's deprecations.
 const UNWANTED = process.env.METRO_URL ? ['error'] : ['error', 'warning'];
 
@@ -24,7 +29,7 @@ export function createWindows(browser: Browser) {
     context.on('console', message => {
       if (
         UNWANTED.includes(message.type()) &&
-        !NETWORK_NOISE.test(message.text())
+        !EXPECTED.some(pattern => pattern.test(message.text()))
       ) {
         complaints.push(message.text().slice(0, 600));
       }
