@@ -15,6 +15,8 @@ export interface LiveLink {
   state: Readable<LinkState>;
   /** Listeners outlast reconnects and changes of session. */
   events: Pick<Socket<ServerEvents>, 'on'>;
+  /** Calls back on each connect and each heartbeat. */
+  onSignOfLife(listener: () => void): void;
   /** Starts over without waiting for the backoff or a heartbeat. */
   reconnect(): void;
 }
@@ -71,5 +73,13 @@ export function createLiveLink(
     state.set('connecting');
   });
 
-  return { state, events: socket, reconnect };
+  return {
+    state,
+    events: socket,
+    reconnect,
+    onSignOfLife(listener) {
+      socket.on('connect', listener);
+      socket.io.on('ping', listener);
+    },
+  };
 }

@@ -38,10 +38,10 @@ export default {
   },
   suspended: {
     title: 'Alarms cannot ring on this iPhone now',
-    body: 'Open Aidbell and keep it on screen while you are on duty.',
+    body: 'While you are on duty, keep Aidbell on screen and connected.',
   },
   linkDown: {
     title: 'Alarms cannot reach you',
-    body: 'Aidbell has had no connection for a minute. Check Wi-Fi or mobile data.',
+    body: 'Aidbell has had no connection for a minute. Open it, and check Wi-Fi or mobile data.',
   },
 };

@@ -38,10 +38,10 @@ export default {
   },
   suspended: {
     title: 'Ora gli allarmi non possono suonare su questo iPhone',
-    body: 'Apri Aidbell e tienila sullo schermo mentre sei in servizio.',
+    body: 'Mentre sei in servizio, tieni Aidbell sullo schermo e connessa.',
   },
   linkDown: {
     title: 'Gli allarmi non possono raggiungerti',
-    body: 'Aidbell è senza connessione da un minuto. Controlla il Wi-Fi o i dati mobili.',
+    body: 'Aidbell è senza connessione da un minuto. Aprila e controlla il Wi-Fi o i dati mobili.',
   },
 };

@@ -4,9 +4,10 @@ import type { LiveLink } from '../liveLink';
 import type { Profile } from '../session/profile';
 import type { UserValues } from '../session/userValues';
 import { onChange, type Release } from '../store';
-import { createTimer } from '../timer';
 
 const WARN_AFTER = 60_000;
+/** Every second heartbeat, to spare the system's scheduler. */
+const POSTPONE_EVERY = 9_000;
 
 /** The stored choice to keep the screen on, since an iPhone rings only then. */
 export const ON_DUTY_MODE = 'onDutyMode';
@@ -19,7 +20,7 @@ export function keepStandingBy(
   values: UserValues,
   t: TFunction
 ): void {
-  const warning = createTimer();
+  let postponedAt = 0;
   let letSleep: Release | undefined;
 
   // Shift and do-not-disturb play no part: the fallbacks reach past both.
@@ -35,21 +36,25 @@ export function keepStandingBy(
     };
   }
 
+  // The warning is always on its way, and only a sign of life puts it off. So
+  // it comes even when the app has been suspended or killed.
+  function postponeWarning(): void {
+    const name = tools.platform === 'ios' ? 'suspended' : 'linkDown';
+    postponedAt = Date.now();
+    ringer.warnLater({ ...message(name), delay: WARN_AFTER });
+  }
+
   onChange([profile.me], mayBeAlerted, needed => {
-    const name = tools.platform === 'ios' ? 'suspended' : 'listening';
-    ringer.standBy(needed ? message(name) : null);
-    if (needed) void values.read(ON_DUTY_MODE);
+    ringer.standBy?.(needed ? message('listening') : null);
+    if (!needed) return ringer.warnLater(null);
+    postponeWarning();
+    void values.read(ON_DUTY_MODE);
   });
 
-  onChange(
-    [profile.me, link.state],
-    () => mayBeAlerted() && link.state.get() !== 'live',
-    cutOff => {
-      warning.clear();
-      if (!cutOff) return ringer.warn(null);
-      warning.set(WARN_AFTER, () => ringer.warn(message('linkDown')));
-    }
-  );
+  link.onSignOfLife(() => {
+    const due = Math.abs(Date.now() - postponedAt) >= POSTPONE_EVERY;
+    if (due && mayBeAlerted()) postponeWarning();
+  });
 
   onChange(
     [values.loaded],

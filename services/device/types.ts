@@ -62,6 +62,11 @@ export interface AlarmMessage extends Message {
   actions: { id: 'accept' | 'decline'; title: string }[];
 }
 
+export interface Warning extends Message {
+  /** In milliseconds. */
+  delay: number;
+}
+
 export interface NotificationResponse {
   emergencyId: string;
   action: 'open' | 'accept' | 'decline';
@@ -82,10 +87,10 @@ export interface Ringer {
   /** Rings for exactly these alarms, until called again. None means silence. */
   ring(alarms: AlarmMessage[]): void;
   nudge(message: Message): void;
-  /** Shows the warning that alarms cannot arrive, or with null withdraws it. */
-  warn(message: Message | null): void;
-  /** Keeps the app running in the background, until called with null. */
-  standBy(message: Message | null): void;
+  /** Replaces the last warning, whether it is still waiting or already shown. */
+  warnLater(warning: Warning | null): void;
+  /** Keeps the app running in the background, where the system allows it. */
+  standBy?(message: Message | null): void;
 }
 
 export interface Checkup {

@@ -4,11 +4,14 @@ import type { ApiClient } from '../api/client';
 import { toFailure } from '../api/failure';
 import type { TextStorage } from '../device/types';
 import { createStore, type Readable, type Store } from '../store';
+import { createTurns } from '../turns';
 import type { UserValues } from './userValues';
 
 const TOKEN = 'aidbell.token';
 /** A session signed out of while offline, which the server has yet to end. */
 const RETIRED_TOKEN = 'aidbell.retiredToken';
+const READ_TRIES = 4;
+const READ_PAUSE = 300;
 
 export type SessionStatus = 'loading' | 'signedOut' | 'signedIn';
 
@@ -32,9 +35,21 @@ export function createSession(
   const status = createStore<SessionStatus>('loading');
   const deadline = TIMING.signInDeadline;
 
-  // A locked keychain refuses reads. Nothing is deleted, so a later read works.
-  const stored = (key: string): Promise<string | null> =>
-    vault.getItem(key).catch(() => null);
+  const inTurn = createTurns();
+
+  // A busy or locked keychain refuses reads. Nothing is deleted on that account.
+  async function stored(
+    key: string,
+    tries = READ_TRIES
+  ): Promise<string | null> {
+    try {
+      return await vault.getItem(key);
+    } catch {
+      if (tries === 1) return null;
+      await new Promise(resolve => setTimeout(resolve, READ_PAUSE));
+      return stored(key, tries - 1);
+    }
+  }
 
   function adopt(next: string | null): void {
     token.set(next);
@@ -44,10 +59,12 @@ export function createSession(
   async function forget(ended: string): Promise<void> {
     if (ended !== token.get()) return;
     adopt(null);
-    const latest = await stored(TOKEN);
-    // Another tab of this browser may have signed in anew.
-    if (latest && latest !== ended) return adopt(latest);
-    await Promise.allSettled([vault.removeItem(TOKEN), values.clear()]);
+    await inTurn(async () => {
+      const latest = await stored(TOKEN);
+      // Another tab of this browser may have signed in anew.
+      if (latest && latest !== ended) return adopt(latest);
+      await Promise.all([vault.removeItem(TOKEN), values.clear()]);
+    });
   }
 
   async function revoke(retired: string): Promise<void> {
@@ -74,10 +91,7 @@ export function createSession(
     forget,
     signOut,
     async restore() {
-      if (!token.get()) {
-        const found = await stored(TOKEN);
-        adopt(token.get() ?? found);
-      }
+      await inTurn(async () => adopt(token.get() ?? (await stored(TOKEN))));
       const retired = await stored(RETIRED_TOKEN);
       if (retired) void revoke(retired);
     },
@@ -90,7 +104,7 @@ export function createSession(
       const reply = await api.call('POST /auth/session', { body, deadline });
       await signOut();
       await values.clear();
-      await vault.setItem(TOKEN, reply.token);
+      await inTurn(() => vault.setItem(TOKEN, reply.token));
       adopt(reply.token);
     },
   };

@@ -111,11 +111,11 @@ test('iOS asks for nothing private and no background mode, and may pass Focus', 
   assert.match(read('ios/Aidbell/Aidbell.entitlements'), /time-sensitive/);
 });
 
-test('the lock-screen module is linked on Android, and one notification library on iOS', () => {
+test('our native module is linked on Android, and one notification library on iOS', () => {
   const linked = args => run('expo-modules-autolinking', `${args} --json`);
   const android = linked('resolve --platform android');
-  assert.match(android, /org\.aidbell\.lockscreen\.LockScreenModule/);
-  assert.match(android, /org\.aidbell\.lockscreen\.LockScreenPackage/);
+  assert.match(android, /org\.aidbell\.wakefulness\.WakefulnessModule/);
+  assert.match(android, /org\.aidbell\.wakefulness\.WakefulnessPackage/);
   assert.match(linked('react-native-config --platform android'), /notify-kit/);
   assert.doesNotMatch(
     linked('react-native-config --platform ios'),

@@ -34,7 +34,7 @@ export function createFakeDevice({ platform = 'android', token } = {}) {
       prepare: (_, respond) => (device.respond = respond),
       ring: jest.fn(alarms => (device.ringing = alarms)),
       nudge: jest.fn(),
-      warn: jest.fn(),
+      warnLater: jest.fn(),
       standBy: jest.fn(),
     },
     checkup: {

@@ -1,6 +1,7 @@
 import { WEB_APP_URL } from '@/constants/configuration';
 import { createTurns } from '../../turns';
 import type { AlarmMessage, Message, NotificationResponse } from '../types';
+import { startServiceWorker } from './serviceWorker';
 
 type Kind = 'alarm' | 'nudge' | 'warning';
 
@@ -16,20 +17,18 @@ export function notificationPermission(): NotificationPermission {
 
 /** Mobile browsers show notifications only through a service worker. */
 export function createSystemNotifications(): SystemNotifications {
-  const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
-  const registering = workers
-    ?.register(`${WEB_APP_URL}/notification-worker.js`)
-    .catch(() => undefined);
+  const registering = startServiceWorker();
   const inTurn = createTurns();
 
   return {
     onResponse: listener =>
-      workers?.addEventListener('message', ({ data }) => listener(data)),
+      navigator.serviceWorker?.addEventListener('message', ({ data }) =>
+        listener(data)
+      ),
     show: (kind, messages) =>
       inTurn(async () => {
         const worker = await registering;
         if (!worker || notificationPermission() !== 'granted') return;
-        if (!worker.active) await workers?.ready;
         for (const shown of await worker.getNotifications()) {
           if (shown.tag.startsWith(kind)) shown.close();
         }

@@ -1,4 +1,5 @@
 import type { Release } from '../../store';
+import { createTimer } from '../../timer';
 import { VIBRATION } from '../sounds';
 import type { Ringer } from '../types';
 import { createSystemNotifications } from './notifications';
@@ -38,6 +39,7 @@ function holdLock(): Release {
 
 export function createBrowserRinger(speaker: Speaker): Ringer {
   const notifications = createSystemNotifications();
+  const countdown = createTimer();
   let stopSound: Release | undefined;
   let stopFlashing: Release | undefined;
   let releaseLock: Release | undefined;
@@ -57,7 +59,14 @@ export function createBrowserRinger(speaker: Speaker): Ringer {
       vibrate(VIBRATION);
       notifications.show('nudge', [message]);
     },
-    warn: message => notifications.show('warning', message ? [message] : []),
+    warnLater(warning) {
+      countdown.clear();
+      notifications.show('warning', []);
+      if (!warning) return;
+      countdown.set(warning.delay, () =>
+        notifications.show('warning', [warning])
+      );
+    },
     standBy(message) {
       releaseLock?.();
       releaseLock = message ? holdLock() : undefined;

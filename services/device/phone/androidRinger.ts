@@ -8,7 +8,7 @@ import notifee, {
   type Event,
   type NotificationAndroid,
 } from 'react-native-notify-kit';
-import { showOverLockScreen } from '@/modules/lock-screen';
+import { wakefulness } from '@/modules/wakefulness';
 import { createTimer } from '../../timer';
 import { createTurns } from '../../turns';
 import type { AlarmMessage, Message, Ringer } from '../types';
@@ -18,6 +18,7 @@ import {
   inspectAlarmChannel,
 } from './androidChannels';
 import { soundAlarm } from './speaker';
+import { showOnlyWarningsInFront, warnLater } from './warning';
 
 /** Opening the notification shade stops a looping sound; posting restarts it. */
 const RING_AGAIN_EVERY = 10_000;
@@ -93,7 +94,7 @@ export function createAndroidRinger(): Ringer {
     const ringing = alarms.length > 0;
     if (ringing) again.set(RING_AGAIN_EVERY, () => ring(alarms));
     else again.clear();
-    void inTurn(() => showOverLockScreen(ringing));
+    void inTurn(() => wakefulness().showOverLockScreen(ringing));
     void inTurn(() => cancelAlarmsExcept(alarms));
     void inTurn(async () => {
       let channelSounds = false;
@@ -135,6 +136,7 @@ export function createAndroidRinger(): Ringer {
       }
       // Timers, and so reconnects, run in the background only while a task is pending.
       notifee.registerForegroundService(() => new Promise(() => {}));
+      showOnlyWarningsInFront();
       notifee.onBackgroundEvent(onEvent);
       notifee.onForegroundEvent(onEvent);
       void inTurn(() => createChannels(names));
@@ -149,14 +151,10 @@ export function createAndroidRinger(): Ringer {
     },
     nudge: message =>
       inTurn(() => display('nudge', message, { channelId: CHANNELS.nudge })),
-    warn: message =>
-      inTurn(() =>
-        message
-          ? display('warning', message, { channelId: CHANNELS.warning })
-          : notifee.cancelNotification('warning')
-      ),
+    warnLater,
     standBy(message) {
       standby = message;
+      void inTurn(() => wakefulness().keepProcessorAwake(message !== null));
       void inTurn(applyStandby);
     },
   };

@@ -22,8 +22,11 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async () => (mockSystem.keptAwake = true),
   deactivateKeepAwake: async () => (mockSystem.keptAwake = false),
 }));
-jest.mock('@/modules/lock-screen', () => ({
-  showOverLockScreen: async shown => (mockSystem.overLockScreen = shown),
+jest.mock('@/modules/wakefulness', () => ({
+  wakefulness: () => ({
+    showOverLockScreen: async shown => (mockSystem.overLockScreen = shown),
+    keepProcessorAwake: async awake => (mockSystem.processorAwake = awake),
+  }),
 }));
 jest.mock('expo-audio', () => {
   let mode;
@@ -58,12 +61,14 @@ jest.mock('expo-notifications', () => ({
     ...mockSystem.channels[id],
     ...(mockSystem.muted && { importance: 2 }),
   }),
-  scheduleNotificationAsync: async ({ identifier, content, trigger }) =>
-    (trigger ? mockSystem.scheduled : mockSystem.shown).set(
-      identifier,
-      content
-    ),
-  cancelScheduledNotificationAsync: async id => mockSystem.scheduled.delete(id),
+  async scheduleNotificationAsync({ identifier, content, trigger }) {
+    const show = () => mockSystem.shown.set(identifier, content);
+    if (!trigger) return show();
+    clearTimeout(mockSystem.scheduled[identifier]);
+    mockSystem.scheduled[identifier] = setTimeout(show, trigger.seconds * 1000);
+  },
+  cancelScheduledNotificationAsync: async id =>
+    clearTimeout(mockSystem.scheduled[id]),
   dismissNotificationAsync: async id => mockSystem.shown.delete(id),
   setNotificationHandler: () => {},
   addNotificationResponseReceivedListener: () => {},
@@ -105,6 +110,7 @@ export function moveApp(state) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.clearAllTimers();
   jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   jest.spyOn(Vibration, 'cancel').mockImplementation(() => {});
   Object.assign(system, {
@@ -114,11 +120,12 @@ beforeEach(() => {
     tapped: null,
     channels: {},
     shown: new Map(),
-    scheduled: new Map(),
+    scheduled: {},
     settingsOpened: [],
     looping: null,
     shortSounds: 0,
     keptAwake: false,
+    processorAwake: false,
     overLockScreen: false,
   });
 });

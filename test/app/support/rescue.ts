@@ -6,10 +6,12 @@ export const button = name => screen.getAllByRole('button', { name }).at(-1);
 export const hasButton = name =>
   screen.queryAllByRole('button', { name }).length > 0;
 
+/** Waits first, as buttons that have just appeared ignore a tap. */
 export async function press(name) {
+  await pass(600);
   fireEvent.press(button(name));
   await pass();
-  await pass(600);
+  await pass(100);
 }
 
 /** Tells the app of an emergency's new state, as the live link would. */

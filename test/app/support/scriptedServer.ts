@@ -23,7 +23,7 @@ function matches(key, line) {
 export function createScriptedServer({ me, emergencies, replies }) {
   const socket = Object.assign(new EventEmitter(), {
     active: true,
-    io: { opts: {} },
+    io: { opts: {}, on: (name, listener) => socket.on(name, listener) },
     connect: () => Promise.resolve().then(() => socket.emit('connect')),
     disconnect: () => {},
   });
@@ -39,7 +39,7 @@ export function createScriptedServer({ me, emergencies, replies }) {
     },
     /** The `{ body, query }` of each call to that endpoint so far. */
     calls: key => calls.filter(({ line }) => matches(key, line)),
-    /** Sends a live event, or `connect` or `disconnect`. */
+    /** Sends a live event, or `connect`, `ping` or `disconnect`. */
     emit: (name, ...payload) => void socket.emit(name, ...payload),
   };
 
