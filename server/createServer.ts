@@ -16,6 +16,7 @@ import { healthRoutes } from './health/routes';
 import { createScheduler } from './health/scheduler';
 import { watchPorts } from './health/watch';
 import { createApi } from './http/api';
+import { trackConnections } from './http/connections';
 import { answerErrors } from './http/errors';
 import { notFound } from './http/refusal';
 import { logRoutes } from './log/routes';
@@ -29,6 +30,7 @@ import { createSocketServer } from './realtime/sockets';
 import { createRosters } from './recipients/roster';
 import { reportRoutes } from './reports/routes';
 import { schoolRoutes } from './schools/routes';
+import { wallTime } from './shifts/duty';
 import { shiftRoutes } from './shifts/routes';
 import { siteRoutes } from './sites/routes';
 import { staffImportRoutes } from './staffImport/routes';
@@ -86,6 +88,7 @@ export function createServer(options: ServerOptions): AidbellServer {
   // Longer than proxies keep an idle connection, so that no SOS is sent into
   // one that is just closing.
   const http = createHttpServer({ keepAliveTimeout: 125_000 }, app);
+  const cutConnections = trackConnections(http);
   const io = createSocketServer(http, whose);
 
   const { mailer, push, working } = watchPorts(options.mailer, options.push);
@@ -101,6 +104,9 @@ export function createServer(options: ServerOptions): AidbellServer {
       `http://localhost:${(http.address() as AddressInfo | null)?.port}`,
   };
 
+  // Loads the time-zone data now, rather than during the first SOS.
+  wallTime(clock.now(), 'Europe/Rome');
+
   options.beforeApi?.(app);
   const api = createApi(app, whose);
   SUBJECTS.forEach(addRoutes => addRoutes(api, context));
@@ -115,7 +121,7 @@ export function createServer(options: ServerOptions): AidbellServer {
     deviceLinks: createDeviceLinks(db, live),
     async close() {
       context.rescues.stopPushing();
-      const patience = setTimeout(() => http.closeAllConnections(), GRACE_MS);
+      const patience = setTimeout(cutConnections, GRACE_MS);
       await io.close();
       clearTimeout(patience);
       await scheduler.stop();

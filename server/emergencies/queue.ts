@@ -10,6 +10,7 @@ import { loadRescue, saveRescue } from './sql';
 const PATIENCE_MS = 40;
 /** Emergencies changed in one turn of the event loop; new ones never wait. */
 const PER_TURN = 16;
+const REPLIES_PER_TURN = 5;
 
 export interface Applied {
   draft: Draft;
@@ -52,6 +53,13 @@ export function openDraft(
   return new Draft(rescue, rosters.of(rescue.emergency.schoolId), clock.now());
 }
 
+/** A reply can list hundreds of alerts, and an SOS must get between them. */
+function replyInTurns(draft: Draft, commands: Command[]): void {
+  for (const { resolve, refusal } of commands.splice(0, REPLIES_PER_TURN))
+    resolve({ draft, refusal });
+  if (commands.length) setImmediate(replyInTurns, draft, commands);
+}
+
 /**
  * Every change to an emergency passes through here, in order of arrival, which
  * is what makes the first accept win. Those that arrive together share one
@@ -88,8 +96,7 @@ export function createQueue(
     save(draft);
     return {
       draft,
-      reply: () =>
-        commands.forEach(({ resolve, refusal }) => resolve({ draft, refusal })),
+      reply: () => replyInTurns(draft, commands),
     };
   }
 
