@@ -2,13 +2,14 @@ import type { Site } from '@/contract/site';
 import type { Level, Outcome, Role, StepType } from '@/contract/vocabulary';
 import type { Person } from '../foundSchool';
 import type { DevServer } from '../startDevServer';
-import { SITES, STAFF } from './school';
+import { HEAD_TEACHER, SITES, STAFF } from './school';
 
 interface Story {
   level: Level;
   role: Role;
   steps: StepType[];
   outcome: Outcome;
+  drill?: boolean;
 }
 
 const GRAZE: Story = {
@@ -40,8 +41,9 @@ const SMOKE: Story = {
   steps: [],
   outcome: 'other',
 };
+const DRILL: Story = { ...COLLAPSE, steps: [], outcome: 'other', drill: true };
 
-const STORIES = [GRAZE, SPRAIN, ALLERGY, GRAZE, COLLAPSE, SPRAIN, SMOKE];
+const STORIES = [GRAZE, SPRAIN, ALLERGY, GRAZE, COLLAPSE, SPRAIN, SMOKE, DRILL];
 const DAYS_AGO = [
   131, 118, 104, 97, 90, 76, 69, 61, 55, 47, 40, 33, 26, 19, 12, 8, 5, 2, 1,
 ];
@@ -62,28 +64,34 @@ export async function playHistory(
   }
 
   async function play(index: number): Promise<void> {
-    const { level, role, steps, outcome } = STORIES[index % STORIES.length];
+    const { level, role, steps, outcome, drill } =
+      STORIES[index % STORIES.length];
     const site = index % 3 === 2 ? 1 : 0;
     const { places } = SITES[site];
     const { api } = staffAt(site, role);
-    const { id } = await staffAt(site).api('POST /emergencies', {
-      body: {
-        level,
-        siteId: sites[site].id,
-        note: places[index % places.length],
-      },
-    });
-    const params = { id };
+    const aedOfficer = level === 'unconscious' ? staffAt(site, 'aed') : null;
+    const requester = drill ? people.get(HEAD_TEACHER)! : staffAt(site);
+    const params = await requester.api(
+      drill ? 'POST /drills' : 'POST /emergencies',
+      {
+        body: {
+          level,
+          siteId: sites[site].id,
+          note: places[index % places.length],
+        },
+      }
+    );
+    // Saves the receipts before the clock jumps.
+    await api('POST /emergencies/:id/seen', { params });
 
     clock.advance((6 + ((index * 7) % 30)) * 1000);
     await api('POST /emergencies/:id/accept', { params });
-    if (level === 'unconscious') {
-      await staffAt(site, 'aed').api('POST /emergencies/:id/jobs', {
-        params,
-        body: { kind: 'aed' },
-      });
-    }
+    await aedOfficer?.api('POST /emergencies/:id/jobs', {
+      params,
+      body: { kind: 'aed' },
+    });
     clock.advance((45 + ((index * 17) % 70)) * 1000);
+    await aedOfficer?.api('POST /emergencies/:id/aed-arrived', { params });
     for (const type of ['arrived' as const, ...steps]) {
       await api('POST /emergencies/:id/steps', { params, body: { type } });
       clock.advance((2 + (index % 5)) * 60_000);

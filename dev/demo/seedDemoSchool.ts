@@ -1,5 +1,6 @@
 import { EVERY_DAY, foundSchool, type Person } from '../foundSchool';
 import type { DevServer } from '../startDevServer';
+import { addExpiries } from './expiries';
 import { playHistory } from './history';
 import { HEAD_TEACHER, SCHOOL, SITES, STAFF } from './school';
 
@@ -41,5 +42,6 @@ export async function seedDemoSchool(server: DevServer): Promise<void> {
     }
   }
 
+  await addExpiries(head, sites);
   await playHistory(server, sites, people);
 }
