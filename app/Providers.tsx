@@ -7,7 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { StatusBar } from 'expo-status-bar';
 import { SvgIcon } from '@/components/SvgIcon';
-import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
+import { DARK_THEME, LIGHT_THEME, useAppTheme } from '@/constants/theme';
 import {
   AppearanceProvider,
   useAppearance,
@@ -20,19 +20,22 @@ import type { Services } from '@/services/createServices';
 
 const PAPER_SETTINGS = { icon: SvgIcon };
 
+/** PaperProvider notices reduced motion only when the setting changes. */
+function Motion({ children }: { children: ReactNode }): ReactElement {
+  const base = useAppTheme();
+  const scale = useReducedMotion() ? 0 : 1;
+  const theme = useMemo(
+    () => ({ ...base, animation: { scale } }),
+    [base, scale]
+  );
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
+}
+
 function Themed({ children }: { children: ReactNode }): ReactElement {
   const system = useColorScheme();
   const chosen = useAppearance().scheme.value;
   const dark = (chosen === 'system' ? system : chosen) === 'dark';
-  const still = useReducedMotion();
   const language = useLanguage();
-  const theme = useMemo(
-    () => ({
-      ...(dark ? DARK_THEME : LIGHT_THEME),
-      animation: { scale: still ? 0 : 1 },
-    }),
-    [dark, still]
-  );
 
   useEffect(() => {
     if (Platform.OS !== 'web') return;
@@ -41,10 +44,12 @@ function Themed({ children }: { children: ReactNode }): ReactElement {
   }, [language, dark]);
 
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+    <PaperProvider
+      theme={dark ? DARK_THEME : LIGHT_THEME}
+      settings={PAPER_SETTINGS}
+    >
       <StatusBar style={dark ? 'light' : 'dark'} />
-      {/* PaperProvider notices reduced motion only when the setting changes. */}
-      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+      <Motion>{children}</Motion>
     </PaperProvider>
   );
 }

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 64 },
   text: { paddingHorizontal: SPACE.md },
-  label: { flexShrink: 1, textAlign: 'center', fontWeight: '700' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center', fontWeight: '700' },
 });

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

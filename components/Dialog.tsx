@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -33,6 +33,10 @@ export function Dialog({
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
+  // Rules above and below the content tell that it scrolls.
+  const borderColor = needed > room + 1 ? colors.outline : 'transparent';
   return (
     <Layer label={title} onClose={onClose}>
       <View
@@ -58,6 +62,9 @@ export function Dialog({
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              onLayout={event => setRoom(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setNeeded(height)}
+              style={[styles.rules, { borderColor }]}
               contentContainerStyle={styles.body}
             >
               {children}
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
     maxWidth: 520,
     borderRadius: SPACE.xl,
   },
+  rules: { borderTopWidth: 1, borderBottomWidth: 1 },
   tall: { flexBasis: 640 },
   fill: { flexGrow: 1, flexShrink: 1 },
   title: { padding: GUTTER, paddingBottom: SPACE.md },

@@ -13,12 +13,7 @@ import { FormDialog } from './FormDialog';
 const ENDS = ['tomorrow', 'date', 'never'] as const;
 type End = (typeof ENDS)[number];
 
-const schema = z
-  .object({ end: z.enum(ENDS), doNotDisturbUntil: calendarDate.nullable() })
-  .refine(({ end, doNotDisturbUntil }) => end !== 'date' || doNotDisturbUntil, {
-    path: ['doNotDisturbUntil'],
-    error: 'required',
-  });
+const schema = z.object({ end: z.enum(ENDS), doNotDisturbUntil: calendarDate });
 
 function dayAfter(day: string): string {
   const date = new Date(day);
@@ -38,7 +33,7 @@ export function DoNotDisturbEndDialog({
   const tomorrow = dayAfter(format.day(useServerNow(60_000)));
   const initial: { end: End; doNotDisturbUntil: string | null } = {
     end: until ? 'date' : 'tomorrow',
-    doNotDisturbUntil: until && format.day(until),
+    doNotDisturbUntil: until ? format.day(until) : tomorrow,
   };
   return (
     <FormDialog

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
-  text: { flex: 1, letterSpacing: 0.1 },
+  text: { flex: 1, minWidth: 0, letterSpacing: 0.1 },
 });

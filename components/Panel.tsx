@@ -39,7 +39,7 @@ export function Panel({
 const styles = StyleSheet.create({
   panel: { padding: SPACE.lg, gap: SPACE.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   // A 48 px action must not make this header taller than its neighbours'.
   action: { marginVertical: -SPACE.md, maxWidth: '55%' },
 });

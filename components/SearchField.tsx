@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
+import { useTypedText } from '@/hooks/useTypedText';
 import type { FieldProps } from './FieldFrame';
 import { IconAction } from './IconAction';
 
@@ -14,6 +15,7 @@ export function SearchField({
 }: FieldProps<string>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const typed = useTypedText(value, onChange);
   return (
     <View style={[styles.field, style]}>
       <TextInput
@@ -24,8 +26,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        value={value}
-        onChangeText={onChange}
+        {...typed}
         style={[
           styles.input,
           { color: colors.onSurface, backgroundColor: colors.surfaceVariant },

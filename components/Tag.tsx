@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: SPACE.sm,
   },
-  label: { flexShrink: 1, fontWeight: '600', letterSpacing: 0.1 },
+  label: { flexShrink: 1, minWidth: 0, fontWeight: '600', letterSpacing: 0.1 },
 });

@@ -2,6 +2,7 @@ import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { SPACE, useAppTheme } from '@/constants/theme';
+import { useTypedText } from '@/hooks/useTypedText';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 type Props = FieldProps<string> &
@@ -20,6 +21,7 @@ export function TextField({
   ...input
 }: Props): ReactElement {
   const { colors } = useAppTheme();
+  const typed = useTypedText(value, onChange);
   const helpId = useId();
   const [focused, setFocused] = useState(false);
   const borderColor = error
@@ -40,10 +42,10 @@ export function TextField({
         aria-invalid={!!error}
         aria-describedby={helpId}
         accessibilityHint={error ?? hint}
-        value={value}
+        {...typed}
         error={!!error}
         numberOfLines={multiline ? 3 : undefined}
-        onChangeText={onChange}
+
         onSubmitEditing={multiline ? undefined : () => onSubmit?.()}
         onFocus={event => {
           setFocused(true);

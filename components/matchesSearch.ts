@@ -1,14 +1,9 @@
-function plain(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-}
+import { fold } from '@/contract/fold';
 
 /** Every word of the query is in the text, whatever the case and accents. */
 export function matchesSearch(text: string, query: string): boolean {
-  const searched = plain(text);
-  return plain(query)
-    .split(/\s+/)
+  const searched = fold(text);
+  return fold(query)
+    .split(' ')
     .every(word => searched.includes(word));
 }

@@ -1,9 +1,4 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { useTheme, type MD3Theme } from 'react-native-paper';
 import type { AlertRole, Level } from '@/contract/vocabulary';
 import type { IconName } from './icons';
 
@@ -43,6 +38,9 @@ export interface ToneColors {
 
 export type AppTheme = MD3Theme & { tones: Record<Tone, ToneColors> };
 
+/** PaperProvider adds the type scale and the rest. */
+type Palette = Pick<AppTheme, 'dark' | 'colors' | 'tones'>;
+
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
@@ -55,8 +53,8 @@ function tone(
   return { solid, onSolid: WHITE, soft, onSoft, text };
 }
 
-export const LIGHT_THEME: AppTheme = {
-  ...MD3LightTheme,
+export const LIGHT_THEME: Palette = {
+  dark: false,
   colors: {
     primary: '#0077B6',
     onPrimary: WHITE,
@@ -116,9 +114,8 @@ export const LIGHT_THEME: AppTheme = {
   },
 };
 
-export const DARK_THEME: AppTheme = {
-  ...MD3DarkTheme,
-  mode: 'exact',
+export const DARK_THEME: Palette = {
+  dark: true,
   colors: {
     primary: '#48CAE4',
     onPrimary: BLACK,

@@ -14,6 +14,7 @@ import { TestAlarmDialog } from '@/app/screens/settings/modals/TestAlarmDialog';
 import { guardScreen } from '@/components/CrashGuard';
 import { UnderLayers } from '@/components/UnderLayers';
 import { useAppTheme, type AppTheme } from '@/constants/theme';
+import { useMe } from '@/hooks/useMe';
 import { useOpenRequests } from '@/hooks/useOpenRequests';
 import { fetchAhead, LogDetail, Scorecard, StaffImport } from './lazyScreens';
 import { LINKS } from './links';
@@ -55,6 +56,7 @@ export function MemberRoutes({
   children: ReactNode;
 }): ReactElement {
   const theme = useAppTheme();
+  const { isAdmin } = useMe().member;
   const [ready, setReady] = useState(false);
   useEffect(() => fetchAhead(), []);
   // Whoever signs in next starts at Home.
@@ -82,8 +84,12 @@ export function MemberRoutes({
               getId={({ params }) => params.id}
             />
             <Stack.Screen name="LogDetail" component={LogDetail} />
-            <Stack.Screen name="StaffImport" component={StaffImport} />
-            <Stack.Screen name="Scorecard" component={Scorecard} />
+            {isAdmin && (
+              <>
+                <Stack.Screen name="StaffImport" component={StaffImport} />
+                <Stack.Screen name="Scorecard" component={Scorecard} />
+              </>
+            )}
           </Stack.Navigator>
         </UnderLayers>
         <TestAlarmDialog />

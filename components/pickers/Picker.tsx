@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Calendar,
   enGB,
@@ -42,13 +43,25 @@ function toDay(date: Date | undefined): Day {
 }
 
 export default function Picker(props: Props): ReactElement {
+  const { t } = useTranslation();
   const locale = LOCALES[useLanguage()];
   const [hand, setHand] = useState<'hours' | 'minutes'>('hours');
+
+  // The picker has no way to name its two inputs for a screen reader.
+  function nameInputs(clock: unknown): void {
+    if (Platform.OS !== 'web' || !(clock instanceof HTMLElement)) return;
+    const names = [t('common.hours'), t('common.minutes')];
+    clock
+      .querySelectorAll('input')
+      .forEach((input, index) =>
+        input.setAttribute('aria-label', names[index])
+      );
+  }
 
   if (props.kind === 'time') {
     const [hours, minutes] = props.value.split(':').map(Number);
     return (
-      <View style={styles.clock}>
+      <View ref={nameInputs} style={styles.clock}>
         <TimePicker
           locale={locale}
           use24HourClock

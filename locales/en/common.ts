@@ -36,6 +36,8 @@ export default {
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  hours: 'Hours',
+  minutes: 'Minutes',
   everyDay: 'Every day',
   justNow: 'just now',
   minutesAgo_one: '1 minute ago',

@@ -41,6 +41,8 @@ export default {
   discardMessage: 'Quello che hai inserito non è stato salvato.',
   discard: 'Scarta',
   keepEditing: 'Continua',
+  hours: 'Ore',
+  minutes: 'Minuti',
   everyDay: 'Tutti i giorni',
   justNow: 'adesso',
   minutesAgo_one: '1 minuto fa',

@@ -1,0 +1,38 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { chromium } from '@playwright/test';
+import { serveWebApp } from '@/deploy/webApp';
+import { chromiumOptions } from './chromium';
+import { seedDemoSchool } from './demo/seedDemoSchool';
+import { createMovableClock } from './movableClock';
+import { drawOverview } from './pictures/overview';
+import { photographRescue } from './pictures/rescue';
+import { startDevServer } from './startDevServer';
+
+const IMAGES = join(__dirname, '..', 'docs', 'images');
+
+// The demo school takes this zone, and so the pictures show a school morning.
+process.env.TZ = 'Europe/Rome';
+const MORNING = '2027-03-10T09:40:00Z';
+
+async function remakeScreenshots(): Promise<void> {
+  const folder = mkdtempSync(join(tmpdir(), 'aidbell-screenshots-'));
+  const server = await startDevServer({
+    databasePath: join(folder, 'aidbell.sqlite'),
+    clock: createMovableClock({ start: MORNING }),
+  });
+  const browser = await chromium.launch(chromiumOptions());
+  try {
+    server.pages.use(serveWebApp(resolve('dist/web')));
+    await seedDemoSchool(server);
+    await photographRescue(browser, server, IMAGES);
+    await drawOverview(browser, IMAGES);
+  } finally {
+    await browser.close();
+    await server.close();
+    rmSync(folder, { recursive: true });
+  }
+}
+
+void remakeScreenshots();
