@@ -109,19 +109,22 @@ CREATE INDEX devicesByTest ON devices (testDueAt) WHERE testDueAt IS NOT NULL;
 
 -- A roster is kept in memory for as long as its school's stamp stays the same.
 ${[
-  ['members', 'ROW.schoolId'],
+  ['members', 'ROW.schoolId AND ROW.joined'],
   ['shifts', 'ROW.schoolId'],
-  ['coordinators', '(SELECT schoolId FROM members WHERE id = ROW.memberId)'],
+  [
+    'coordinators',
+    '(SELECT schoolId FROM members WHERE id = ROW.memberId AND joined)',
+  ],
   [
     'shiftAssignments',
-    '(SELECT schoolId FROM members WHERE id = ROW.memberId)',
+    '(SELECT schoolId FROM members WHERE id = ROW.memberId AND joined)',
   ],
 ]
   .flatMap(([table, school]) =>
     ['Insert', 'Update', 'Delete'].map(
       change => `CREATE TRIGGER ${table}${change} AFTER ${change} ON ${table} BEGIN
         UPDATE schools SET rosterStamp = random() >> 11
-        WHERE id = ${school.replace('ROW', change === 'Delete' ? 'OLD' : 'NEW')};
+        WHERE id = ${school.replaceAll('ROW', change === 'Delete' ? 'OLD' : 'NEW')};
       END;`
     )
   )
