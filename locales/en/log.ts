@@ -30,7 +30,7 @@ export default {
   exported: 'Log exported, without free text or initials',
   fileName: 'aidbell-log-{{day}}.csv',
   detail: {
-    title: 'Report',
+    title: 'Emergency report',
     raised: 'Raised',
     raisedBy: 'Raised by',
     place: 'Place',
@@ -43,7 +43,6 @@ export default {
     print: 'Print report',
   },
   printout: {
-    title: 'Emergency report',
     footer:
       'Printed from Aidbell on {{when}} by {{name}}. Times are in {{zone}}. Reference {{id}}.',
   },

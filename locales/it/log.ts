@@ -31,7 +31,7 @@ export default {
   exported: 'Registro esportato, senza testo libero né iniziali',
   fileName: 'aidbell-registro-{{day}}.csv',
   detail: {
-    title: 'Rapporto',
+    title: 'Rapporto di emergenza',
     raised: 'Segnalata',
     raisedBy: 'Segnalata da',
     place: 'Luogo',
@@ -44,7 +44,6 @@ export default {
     print: 'Stampa il rapporto',
   },
   printout: {
-    title: 'Rapporto di emergenza',
     footer:
       'Stampato con Aidbell da {{name}} ({{when}}). Orari nel fuso {{zone}}. Riferimento {{id}}.',
   },

@@ -11,7 +11,7 @@ import {
 } from './freeText';
 
 const HOUR_MS = 60 * 60 * 1000;
-const CHUNK_SIZE = 20;
+const CHUNK_SIZE = 10;
 /** A request or a shutdown waits for one batch, never for a whole backlog. */
 const CHUNKS_PER_BATCH = 100;
 

@@ -5,7 +5,7 @@ import { ExportButton } from '@/components/ExportButton';
 import { Loading } from '@/components/Loading';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { SPACE } from '@/constants/theme';
+import { SPACE, useAppTheme } from '@/constants/theme';
 import type { LogFilter } from '@/contract/log';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -18,13 +18,16 @@ import { LogPlaceholder } from './components/LogPlaceholder';
 export default function LogScreen(): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useMe().member;
+  const { colors } = useAppTheme();
   const format = useFormat();
   const wide = useIsWide();
   const [filter, setFilter] = useState<LogFilter>({});
   const log = useLog(filter);
+  const hasRows = !!log.rows?.length;
+  const filterable = hasRows || log.filtered;
 
-  const controls = (
-    <View style={styles.controls}>
+  const controls = (filterable || log.staleSince !== undefined) && (
+    <View style={[styles.controls, { borderColor: colors.outlineVariant }]}>
       {log.staleSince !== undefined && (
         <Notice
           tone="warning"
@@ -35,9 +38,7 @@ export default function LogScreen(): ReactElement {
           {t('log.staleSince', { when: format.dateTime(log.staleSince) })}
         </Notice>
       )}
-      {(log.filtered || !!log.rows?.length) && (
-        <LogFilters filter={filter} onChange={setFilter} />
-      )}
+      {filterable && <LogFilters filter={filter} onChange={setFilter} />}
     </View>
   );
 
@@ -46,17 +47,16 @@ export default function LogScreen(): ReactElement {
       title={t('log.title')}
       subtitle={isAdmin ? undefined : t('log.scopeOwn')}
       actions={
-        isAdmin &&
-        !!log.rows?.length && <ExportButton mode="text" filter={filter} />
+        isAdmin && hasRows && <ExportButton mode="text" filter={filter} />
       }
       scroll={false}
     >
       {wide && controls}
-      {wide && !!log.rows?.length && <LogHeadings />}
+      {wide && hasRows && <LogHeadings />}
       <FlatList
         data={log.rows}
         renderItem={({ item }) => <LogLine row={item} wide={wide} />}
-        ListHeaderComponent={wide ? null : controls}
+        ListHeaderComponent={(!wide && controls) || null}
         ListEmptyComponent={<LogPlaceholder log={log} />}
         ListFooterComponent={log.hasMore ? <Loading /> : null}
         onEndReached={log.loadMore}
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
   },
   rows: { flexGrow: 1 },
 });

@@ -59,7 +59,7 @@ export function printout(
 ): string {
   const { id, level, status, drill } = emergency;
   const title =
-    t('log.printout.title') + (drill ? ` – ${t('common.drill')}` : '');
+    t('log.detail.title') + (drill ? ` – ${t('common.drill')}` : '');
   const summary = [
     {
       label: t('log.column.level'),

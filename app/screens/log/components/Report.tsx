@@ -35,6 +35,11 @@ export function Report({ emergency }: { emergency: Emergency }): ReactElement {
     );
   }
   const column = [styles.stack, wide && styles.half];
+  const responders = (
+    <Panel icon="account-group" title={t('emergency.responders.title')}>
+      <ResponderList emergency={emergency} />
+    </Panel>
+  );
 
   return (
     <Page wide>
@@ -67,6 +72,7 @@ export function Report({ emergency }: { emergency: Emergency }): ReactElement {
             </View>
           </Panel>
           <ReportActions emergency={emergency} />
+          {wide && responders}
         </View>
         <View style={column}>
           <Panel
@@ -75,9 +81,7 @@ export function Report({ emergency }: { emergency: Emergency }): ReactElement {
           >
             <Timeline emergency={emergency} />
           </Panel>
-          <Panel icon="account-group" title={t('emergency.responders.title')}>
-            <ResponderList emergency={emergency} />
-          </Panel>
+          {!wide && responders}
         </View>
       </View>
     </Page>
@@ -89,5 +93,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  fact: { width: '50%', paddingRight: SPACE.sm },
+  fact: { width: '50%', paddingRight: SPACE.md },
 });

@@ -42,7 +42,7 @@ export function RedactDialog({
       }}
       onClose={onClose}
     >
-      {({ values: { words }, set }) => (
+      {({ values: { words }, field }) => (
         <>
           <Text variant="bodyMedium">{t('privacy.redact.help')}</Text>
           {texts.map(({ id, label, text }) => {
@@ -52,8 +52,7 @@ export function RedactDialog({
                 key={id}
                 label={label}
                 options={wordOptions(text)}
-                value={words}
-                onChange={chosen => set('words', chosen)}
+                {...field('words')}
                 hint={
                   result === text
                     ? undefined

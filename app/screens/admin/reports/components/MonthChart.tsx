@@ -1,15 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Muted } from '@/components/Muted';
 import { Panel } from '@/components/Panel';
-import { useAppTheme } from '@/constants/theme';
+import { SPACE, useAppTheme } from '@/constants/theme';
 import type { Report } from '@/contract/reports';
 import { useFormat } from '@/hooks/useFormat';
 
 const HEIGHT = 200;
-const NARROWEST_BAR = 20;
+const NARROWEST_BAR = 12;
+const DIGIT_WIDTH = 9;
+/** Room above the tallest bar for its value. */
+const HEADROOM = 1.15;
+
+interface Props {
+  months: Report['byMonth'];
+  style: StyleProp<ViewStyle>;
+}
 
 type Bar = { label: string; name: string; count: number };
 
@@ -27,11 +35,7 @@ function yearBars(months: Report['byMonth']): Bar[] {
 }
 
 /** A bar for each month, or for each year once the months no longer fit. */
-export function MonthChart({
-  months,
-}: {
-  months: Report['byMonth'];
-}): ReactElement {
+export function MonthChart({ months, style }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, fonts } = useAppTheme();
   const format = useFormat();
@@ -45,10 +49,13 @@ export function MonthChart({
   const byYear =
     width > 0 && months.length > Math.max(12, width / NARROWEST_BAR);
   const bars = byYear ? yearBars(months) : monthBars;
+  const most = Math.max(...bars.map(({ count }) => count));
+  const valuesFit = String(most).length * DIGIT_WIDTH < width / bars.length;
 
   return (
     <Panel
       icon="chart-bar"
+      style={style}
       title={t(byYear ? 'reports.byYear' : 'reports.byMonth')}
     >
       <Muted>
@@ -56,7 +63,7 @@ export function MonthChart({
       </Muted>
       <View
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        style={{ height: HEIGHT }}
+        style={styles.chart}
       >
         {width > 0 && (
           <BarChart
@@ -67,15 +74,17 @@ export function MonthChart({
             height={HEIGHT}
             formatXLabel={(_name, index) => bars[index].label}
             formatYLabel={String}
-            showValuesOnTopOfBars
-            showYAxisLabels={false}
-            showHorizontalGridLines={false}
+            yDomain={{ min: 0, max: most * HEADROOM, nice: !valuesFit }}
+            showValuesOnTopOfBars={valuesFit}
+            showYAxisLabels={!valuesFit}
+            showHorizontalGridLines={!valuesFit}
             accessibilityLabel={bars
               .map(({ name, count }) => `${name}: ${count}`)
               .join(', ')}
             theme={{
               background: colors.surface,
               plotBackground: colors.surface,
+              grid: colors.outlineVariant,
               text: colors.onSurface,
               mutedText: colors.onSurfaceVariant,
               series: [colors.primary],
@@ -87,3 +96,12 @@ export function MonthChart({
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chart brings margins of its own.
+  chart: {
+    height: HEIGHT,
+    marginHorizontal: -SPACE.md,
+    marginBottom: -SPACE.md,
+  },
+});

@@ -59,9 +59,7 @@ export function ReportFigures({ report }: { report: Report }): ReactElement {
         <Panel icon="timer-outline" title={t('reports.times')} style={half}>
           <ResponseTimes figures={report} />
         </Panel>
-        <View style={half}>
-          <MonthChart months={report.byMonth} />
-        </View>
+        <MonthChart months={report.byMonth} style={half} />
       </View>
       <View style={pair}>
         <Panel icon="office-building" title={t('reports.bySite')} style={half}>
