@@ -1,5 +1,6 @@
 export default {
   title: 'Emergency',
+  coordinatorTitle: 'School emergency',
   drillTitle: 'DRILL · {{title}}',
   drillExplained: 'DRILL · Nobody is in danger',
   noNames: 'Do not write names or anything else that identifies a person.',
@@ -52,7 +53,7 @@ export default {
       taken: '{{name}} gives first aid',
       yours: 'You give first aid',
     },
-    aedHere: 'AED is here',
+
     aedArrived: 'The AED arrived at {{time}}',
     aedPlace: 'AED: {{place}}',
     medicinePlace: 'Medicine cabinet: {{place}}',
@@ -79,6 +80,8 @@ export default {
     medicine: 'Call for medicine',
     backup: 'Call first aiders',
     relief: 'Call for relief',
+    record112: '112 called',
+    aedArrived: 'AED is here',
     more: 'More',
     confirm: 'Confirm',
     back: 'Go back',
@@ -100,6 +103,8 @@ export default {
     medicine: 'The medicine officers are alerted.',
     backup: 'More first aiders are alerted.',
     relief: 'You cannot come or stay. The team is alerted again.',
+    record112: 'Tell the others that 112 has been called.',
+    aedArrived: 'Record that the AED is at the pupil.',
   },
   call112: {
     card: 'What to tell 112',

@@ -10,7 +10,7 @@ export default {
   shiftElsewhere: 'Not your shift’s site',
   shiftHere: 'Your shift is here',
   note: 'Place',
-  noteHint: 'Optional. No names.',
+  noteHint: 'Write no names.',
   levels: 'Level of the SOS',
   alerts: {
     conscious: 'First aiders',

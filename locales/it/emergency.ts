@@ -1,5 +1,6 @@
 export default {
   title: 'Emergenza',
+  coordinatorTitle: 'Emergenza a scuola',
   drillTitle: 'ESERCITAZIONE · {{title}}',
   drillExplained: 'ESERCITAZIONE · È una prova',
   noNames: 'Non scrivere nomi né altro che identifichi una persona.',
@@ -54,7 +55,7 @@ export default {
       taken: '{{name}} presta il primo soccorso',
       yours: 'Presti tu il primo soccorso',
     },
-    aedHere: 'Il DAE è qui',
+
     aedArrived: 'Il DAE è arrivato alle {{time}}',
     aedPlace: 'DAE: {{place}}',
     medicinePlace: 'Armadietto dei farmaci: {{place}}',
@@ -81,6 +82,8 @@ export default {
     medicine: 'Chiedi il farmaco',
     backup: 'Chiama rinforzi',
     relief: 'Chiedi il cambio',
+    record112: '112 chiamato',
+    aedArrived: 'Il DAE è qui',
     more: 'Altro',
     confirm: 'Conferma',
     back: 'Indietro',
@@ -102,6 +105,8 @@ export default {
     medicine: 'Sono avvisati gli addetti ai farmaci.',
     backup: 'Sono avvisati altri addetti al primo soccorso.',
     relief: 'Non puoi venire o restare. La squadra è avvisata di nuovo.',
+    record112: 'Fai sapere agli altri che il 112 è stato chiamato.',
+    aedArrived: 'Registra che il DAE è sul posto.',
   },
   call112: {
     card: 'Cosa dire al 112',

@@ -10,7 +10,7 @@ export default {
   shiftElsewhere: 'Sei in turno altrove',
   shiftHere: 'Sei in turno qui',
   note: 'Luogo',
-  noteHint: 'Facoltativo. Niente nomi.',
+  noteHint: 'Niente nomi.',
   levels: "Livello dell'SOS",
   alerts: {
     conscious: 'Primo soccorso',

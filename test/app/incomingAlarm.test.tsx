@@ -66,6 +66,7 @@ test('losing the race to accept shows who won, and the job that is left', async 
 test('accepting on another device leaves no "Taken by" on this one', async () => {
   const { server } = await renderApp({ emergencies: [anEmergency()] });
   const emergency = takenByMe();
+  emergency.callOuts[0].answeredById = MY_ID;
   act(() =>
     server.emit('emergency.updated', {
       emergency: { ...emergency, alerts: [] },

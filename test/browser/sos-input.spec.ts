@@ -68,17 +68,41 @@ test('the whole rescue works by keyboard alone', async ({ world }) => {
   await expect(shown(anna, 'This emergency has ended')).toBeVisible();
 });
 
-test('holding Space sends, like holding the button', async ({ world }) => {
+test('holding Space or Enter sends, like holding the button', async ({
+  world,
+}) => {
+  const school = await world.school();
+  const anna = await world.open(await school.hire('Anna Conti'));
+
+  for (const key of ['Space', 'Space', 'Enter']) {
+    await press(anna, level(anna, 'Conscious'));
+    await tabTo(anna, holdButton(anna));
+    await anna.keyboard.down(key);
+    await anna.keyboard.down(key);
+    await expect(anna.getByRole('timer')).toBeVisible();
+    await anna.keyboard.down(key);
+    await anna.keyboard.up(key);
+    await expect(anna.getByRole('dialog')).toHaveCount(0);
+    await press(anna, button(anna, 'Back'));
+  }
+
+  expect((await school.head.api('GET /emergencies')).rows).toHaveLength(3);
+});
+
+test('a key still held when the SOS fails presses nothing in the message', async ({
+  world,
+}) => {
   const school = await world.school();
   const anna = await world.open(await school.hire('Anna Conti'));
   await press(anna, level(anna, 'Conscious'));
+  await anna.context().setOffline(true);
   await tabTo(anna, holdButton(anna));
 
-  await anna.keyboard.down('Space');
-  await expect(anna.getByRole('timer')).toBeVisible();
-  await anna.keyboard.up('Space');
+  await anna.keyboard.down('Enter');
 
-  await expect(anna.getByRole('dialog')).toHaveCount(0);
+  await expect(shown(anna, 'No connection – call 112 now')).toBeVisible();
+  await expect(anna.locator('[role=dialog] :focus')).toHaveCount(1);
+  await expect(anna.locator('button:focus')).toHaveCount(0);
 });
 
 test('an early release sends nothing, and a drifting finger still sends', async ({

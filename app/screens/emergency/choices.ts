@@ -12,8 +12,8 @@ interface Offer {
   tone: Tone;
   /** Asks before it acts. */
   confirm?: boolean;
-  /** Has its own place beside Call 112. */
-  besideCall?: boolean;
+  /** For those that are never pinned. */
+  place?: 'besideCall' | 'more';
 }
 
 export interface Choice extends Offer {
@@ -40,7 +40,7 @@ const OFFERS: Offer[] = [
     icon: 'heart-pulse',
     tone: 'danger',
     confirm: true,
-    besideCall: true,
+    place: 'besideCall',
   },
   {
     action: 'call.backup',
@@ -84,7 +84,21 @@ const OFFERS: Offer[] = [
     icon: 'shield-check',
     tone: 'success',
     confirm: true,
-    besideCall: true,
+    place: 'besideCall',
+  },
+  {
+    action: 'record112',
+    word: 'record112',
+    icon: 'phone-check',
+    tone: 'primary',
+    place: 'more',
+  },
+  {
+    action: 'aedArrived',
+    word: 'aedArrived',
+    icon: 'heart-flash',
+    tone: 'success',
+    place: 'more',
   },
 ];
 

@@ -44,8 +44,10 @@ function whoHelps(
   const replaced =
     milestones.findLast(({ type }) => type === 'tookOver')?.subjectId ===
     memberId;
+  const hasPart = (id: string): boolean =>
+    id === handlerId || emergency.jobs.some(job => job.takenById === id);
   const coming = respondersOf(emergency).filter(
-    alert => alert.state === 'accepted' && alert.memberId !== handlerId
+    alert => alert.state === 'accepted' && !hasPart(alert.memberId)
   );
   const others = coming.filter(alert => alert.memberId !== memberId);
   return {

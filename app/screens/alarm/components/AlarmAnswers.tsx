@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SPACE } from '@/constants/theme';
@@ -40,7 +40,7 @@ export function AlarmAnswers({
         {...answer.button('accept')}
         style={styles.accept}
       >
-        {t('emergency.action.accept')}
+        <Text style={styles.loud}>{t('emergency.action.accept')}</Text>
       </Button>
       {role === 'aed' && can['job.aed'] && !emergency.medicine && (
         <Button
@@ -67,5 +67,6 @@ export function AlarmAnswers({
 
 const styles = StyleSheet.create({
   accept: { minHeight: 96 },
+  loud: { fontSize: 32, lineHeight: 40 },
   decline: { alignSelf: 'center', minWidth: 160, marginTop: SPACE.lg },
 });

@@ -41,6 +41,7 @@ export function AlarmFrame({
   return (
     <View
       {...touches}
+
       style={[
         styles.frame,
         {
@@ -66,7 +67,7 @@ export function AlarmFrame({
       <ScrollView
         tabIndex={0}
         style={styles.scroller}
-        contentContainerStyle={[pageStyle(), styles.content]}
+        contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
@@ -79,9 +80,7 @@ export function AlarmFrame({
         <View style={styles.link}>
           <LinkBadge />
         </View>
-        <View style={[pageStyle(), styles.answers, !settled && styles.numb]}>
-          {answers}
-        </View>
+        <View style={[styles.answers, !settled && styles.numb]}>{answers}</View>
       </View>
     </View>
   );
@@ -92,13 +91,13 @@ const styles = StyleSheet.create({
   drill: { padding: SPACE.sm, textAlign: 'center', fontWeight: '700' },
   scroller: { outlineOffset: -SPACE.xs },
   content: {
+    ...pageStyle(),
     maxWidth: 1000,
     gap: SPACE.sm,
     paddingTop: SPACE.md,
-    paddingBottom: SPACE.lg,
   },
   sheet: { borderTopLeftRadius: SPACE.xl, borderTopRightRadius: SPACE.xl },
   link: { position: 'absolute', top: -SPACE.md, alignSelf: 'center' },
-  answers: { flexGrow: 0, gap: SPACE.sm },
+  answers: { ...pageStyle(), flexGrow: 0, gap: SPACE.sm },
   numb: { pointerEvents: 'none' },
 });

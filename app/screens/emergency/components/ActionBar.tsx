@@ -14,23 +14,28 @@ const PINNED = 2;
 export function ActionBar({ rescue }: RescueProps): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
-  const choices = rescue.choices.filter(choice => !choice.besideCall);
-  const rest = choices.slice(PINNED).map(choice => choice.action);
+  const choices = rescue.choices.filter(
+    choice => choice.place !== 'besideCall'
+  );
+  const pinned = choices.filter(choice => !choice.place).slice(0, PINNED);
+  const rest = choices
+    .filter(choice => !pinned.includes(choice))
+    .map(choice => choice.action);
   const crowded = rest.length > 0 && !wide;
   const { error } = rescue.actions;
   return (
     <>
       {/* A lost race brings the present state with it, which says it better. */}
       {!error?.emergency && <FailureNotice error={error} />}
-      <QuickSteps rescue={rescue} />
+      {rescue.can.addStep && <QuickSteps rescue={rescue} />}
       <View style={styles.row}>
-        {choices.slice(0, PINNED).map((choice, place) => (
+        {pinned.map((choice, index) => (
           <ChoiceButton
             key={choice.action}
             rescue={rescue}
             choice={choice}
             mode={
-              place === 0 && !choice.confirm ? 'contained' : 'contained-tonal'
+              index === 0 && !choice.confirm ? 'contained' : 'contained-tonal'
             }
             icon={crowded ? undefined : choice.icon}
             style={styles.choice}

@@ -9,7 +9,7 @@ import { ChoiceButton } from './ChoiceButton';
 /** Call 112, and beside it the one action that changes the whole emergency. */
 export function CallRow({ rescue }: RescueProps): ReactElement | null {
   const { emergency, choices } = rescue;
-  const choice = choices.find(each => each.besideCall);
+  const choice = choices.find(each => each.place === 'besideCall');
   if (emergency.drill && !choice) return null;
   return (
     <View style={styles.row}>

@@ -47,7 +47,7 @@ function JobLine({
   // First aid goes without saying while it is the handler's, or will be.
   if (!isAed && !notice && takenById === emergency.handlerId) return null;
 
-  const here = isAed && offer('aedArrived', t('emergency.job.aedHere'));
+  const here = isAed && offer('aedArrived', t('emergency.action.aedArrived'));
   if (takenById) {
     const title = t(
       `emergency.job.${kind}.${takenById === memberId ? 'yours' : 'taken'}`,

@@ -8,6 +8,7 @@ import { SPACE, useAppTheme } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
 import { isActive } from '@/contract/rescueRules';
 import { useDevice } from '@/hooks/useDevice';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useRescue } from '../hooks/useRescue';
 import { RescueDialog } from '../modals/RescueDialog';
 import { ActionBar } from './ActionBar';
@@ -23,10 +24,17 @@ export function LiveRescue({ emergency, waiting }: Props): ReactElement {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
   const device = useDevice();
+  const wide = useIsWide();
   const rescue = useRescue(emergency);
   const { level, drill } = emergency;
   const active = isActive(emergency);
   const tone = drill ? 'drill' : (active && level) || 'neutral';
+
+  // The coordinator level's full name does not fit beside the timer.
+  const title =
+    level === 'coordinator' && !wide
+      ? t('emergency.coordinatorTitle')
+      : t(level ? `vocabulary.level.${level}` : 'emergency.title');
 
   useEffect(() => {
     if (active) return device.keepAwake();
@@ -37,8 +45,8 @@ export function LiveRescue({ emergency, waiting }: Props): ReactElement {
       back
       scroll={false}
       tone={tone}
-      title={level ? t(`vocabulary.level.${level}`) : t('emergency.title')}
-      subtitle={drill ? t('emergency.drillExplained') : undefined}
+      title={drill ? t('common.drill') : title}
+      subtitle={drill ? title : undefined}
       actions={
         <View style={styles.timer}>
           <Timer emergency={emergency} color={tones[tone].onSolid} />

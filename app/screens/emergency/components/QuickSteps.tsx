@@ -10,11 +10,10 @@ import { likelySteps } from '../likely';
 
 /** The next likely steps, one tap each. */
 export function QuickSteps({
-  rescue: { emergency, can, outbox },
+  rescue: { emergency, outbox },
 }: RescueProps): ReactElement | null {
   const { t } = useTranslation();
   const types = likelySteps(emergency)
-    .filter(type => can.addStep || (type === 'called112' && can.record112))
     .filter(type => !outbox.unsent.some(({ step }) => step.type === type))
     .slice(0, useIsWide() ? 3 : 2);
   // A double tap must not also record the step that moves up.
@@ -29,7 +28,7 @@ export function QuickSteps({
           <Button
             key={slot}
             mode="outlined"
-            icon="checkbox-blank-circle-outline"
+            icon="plus"
             aria-label={t('emergency.step.record', { step })}
             disabled={!settled}
             onPress={() => outbox.send({ type })}

@@ -60,10 +60,7 @@ export function RescueBody({ rescue, waiting }: Props): ReactElement {
     <ScrollView
       ref={scroller}
       tabIndex={0}
-      contentContainerStyle={[
-        pageStyle({ wide }),
-        wide ? styles.columns : styles.tight,
-      ]}
+      contentContainerStyle={wide ? styles.columns : styles.tight}
     >
       <View style={wide && styles.first}>
         <Situation rescue={rescue} />
@@ -76,8 +73,9 @@ export function RescueBody({ rescue, waiting }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tight: { paddingTop: SPACE.sm },
+  tight: { ...pageStyle(), paddingTop: SPACE.sm },
   columns: {
+    ...pageStyle({ wide: true }),
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconAction } from '@/components/IconAction';
+import { isConnectionFailure } from '@/hooks/failure';
 import { useFailureText } from '@/hooks/useFailureText';
 import type { StepOutbox } from '../hooks/useStepOutbox';
 import { Line } from './Line';
@@ -31,7 +32,12 @@ export function UnsentSteps({ outbox }: { outbox: StepOutbox }): ReactElement {
                 icon="alert-circle"
                 tone="danger"
                 title={t('emergency.step.notSent', named)}
-                detail={[step.text, failureText(failure)]
+                detail={[
+                  step.text,
+                  isConnectionFailure(failure)
+                    ? t('common.offline')
+                    : failureText(failure),
+                ]
                   .filter(Boolean)
                   .join('\n')}
                 action={{

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
   tile: {
     flex: 1,
-    minHeight: 88,
+    minHeight: 82,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,

@@ -17,13 +17,13 @@ export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[pageStyle(), styles.form]}
+        contentContainerStyle={styles.form}
       >
         <BannerSlot banners={banners} />
         <WhereFields draft={draft} />
         <LevelGrid chosen={draft.level} onPick={draft.pick} />
       </ScrollView>
-      <View style={[pageStyle(), styles.pinned]}>
+      <View style={styles.pinned}>
         <SendBar draft={draft} />
       </View>
     </>
@@ -31,6 +31,16 @@ export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: 0 },
-  pinned: { flexGrow: 0, paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
+  form: {
+    ...pageStyle(),
+    gap: SPACE.sm,
+    paddingTop: SPACE.sm,
+    paddingBottom: 0,
+  },
+  pinned: {
+    ...pageStyle(),
+    flexGrow: 0,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.sm,
+  },
 });

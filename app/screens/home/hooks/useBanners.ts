@@ -62,7 +62,8 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
 
   const newestFirst = emergencies
     .filter(({ id }) => id !== wentOut?.id)
-    .reverse();
+    .reverse()
+    .sort((a, b) => Number(a.drill) - Number(b.drill));
   const mine = newestFirst.filter(
     ({ requesterId, handlerId, alerts }) =>
       [requesterId, handlerId].includes(member.id) ||
@@ -94,14 +95,6 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
           problems.includes('permission') ? 'permission' : 'channelMuted'
         ),
     },
-    ...newestFirst.filter(each => !mine.includes(each)).map(about),
-    (!hasNetwork || link === 'reconnecting' || !!failure) && {
-      key: 'unknown',
-      icon: 'wifi-off',
-      tone: 'warning',
-      title: t('home.banner.unknown'),
-      detail: t('home.banner.unknownDetail'),
-    },
     problems.includes('soundBlocked') && {
       key: 'sound',
       icon: 'volume-off',
@@ -109,6 +102,14 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
       title: t('home.banner.soundBlocked'),
       detail: t('home.banner.unblockSound'),
       onPress: () => void mend('soundBlocked'),
+    },
+    ...newestFirst.filter(each => !mine.includes(each)).map(about),
+    (!hasNetwork || link === 'reconnecting' || !!failure) && {
+      key: 'unknown',
+      icon: 'wifi-off',
+      tone: 'warning',
+      title: t('home.banner.unknown'),
+      detail: t('home.banner.unknownDetail'),
     },
     gaps.length > 0 && {
       key: 'gaps',

@@ -7,11 +7,20 @@ const TICK_EVERY = TIMING.hold / 4;
 /** No finger is this quick: it is a screen reader, a switch or a voice. */
 const INSTANT_MS = 30;
 const DRIFT = 400;
+const HOLD_KEYS = ['Enter', ' '];
+
+type KeyHandler = (event: {
+  key: string;
+  repeat: boolean;
+  preventDefault(): void;
+}) => void;
 
 interface Hold {
   phase: 'idle' | 'holding' | 'releasedEarly';
   progress: Animated.Value;
   handlers: PressableProps;
+  /** For browsers. */
+  keys: object;
 }
 
 /** Those who cannot hold activate the button once, which calls `onActivate`. */
@@ -19,7 +28,7 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
   const device = useDevice();
   const [phase, setPhase] = useState<Hold['phase']>('idle');
   const [progress] = useState(() => new Animated.Value(0));
-  const press = useRef<{ at: number; byKey: boolean } | null>(null);
+  const pressedAt = useRef<number | null>(null);
 
   const finish = useEffectEvent(() => {
     setPhase('idle');
@@ -44,27 +53,46 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
     };
   }, [phase, device, progress]);
 
+  function release(): void {
+    setPhase(now => (now === 'holding' ? 'releasedEarly' : now));
+  }
+
+  function activate(): void {
+    setPhase('idle');
+    onActivate();
+  }
+
   const handlers: PressableProps = {
     pressRetentionOffset: DRIFT,
     onPressIn({ nativeEvent }) {
-      press.current = { at: Date.now(), byKey: 'key' in nativeEvent };
+      if ('key' in nativeEvent) return;
+      pressedAt.current = Date.now();
       setPhase('holding');
     },
-    onPressOut: () =>
-      setPhase(now => (now === 'holding' ? 'releasedEarly' : now)),
+    onPressOut: release,
+    onBlur: release,
     onPress() {
-      const { at, byKey } = press.current ?? { at: Date.now(), byKey: false };
-      press.current = null;
-      if (Date.now() - at >= (byKey ? TIMING.hold : INSTANT_MS)) return;
-      setPhase('idle');
-      onActivate();
+      const since = pressedAt.current;
+      pressedAt.current = null;
+      if (since === null || Date.now() - since < INSTANT_MS) activate();
     },
     // Without this, a phone's browser ends a long touch with its own menu.
     onLongPress: () => {},
     delayLongPress: 10 * TIMING.hold,
     accessibilityActions: [{ name: 'activate' }],
-    onAccessibilityAction: onActivate,
-    onAccessibilityTap: onActivate,
+    onAccessibilityAction: activate,
+    onAccessibilityTap: activate,
   };
-  return { phase, progress, handlers };
+
+  const onKeyDown: KeyHandler = event => {
+    if (!HOLD_KEYS.includes(event.key)) return;
+    // A held Enter would otherwise click over and over.
+    event.preventDefault();
+    if (!event.repeat) setPhase('holding');
+  };
+  const onKeyUp: KeyHandler = ({ key }) => {
+    if (HOLD_KEYS.includes(key) && phase === 'holding') activate();
+  };
+
+  return { phase, progress, handlers, keys: { onKeyDown, onKeyUp } };
 }
