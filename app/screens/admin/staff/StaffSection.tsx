@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardGrid } from '@/components/CardGrid';
 import { EmptyState } from '@/components/EmptyState';
@@ -30,7 +30,7 @@ function StaffList({ office }: { office: Office }): ReactElement {
   const close = (): void => setOpened(null);
 
   const among = selection ? office.staff : office.everyone;
-  const sought = useDeferredValue(query.trim());
+  const sought = query.trim();
   const shown = useMemo(
     () => filterStaff(among, filter, sought),
     [among, filter, sought]
@@ -39,9 +39,23 @@ function StaffList({ office }: { office: Office }): ReactElement {
   const allShownSelected =
     shown.length > 0 && shown.every(({ id }) => selection?.has(id));
 
-  function press(person: StaffMember): void {
-    if (selection) setSelection(new Set(toggled([...selection], person.id)));
-    else setOpened(person);
+  const selecting = selection !== null;
+  const press = useCallback(
+    (person: StaffMember) => {
+      if (selecting)
+        setSelection(ids => new Set(toggled([...(ids ?? [])], person.id)));
+      else setOpened(person);
+    },
+    [selecting]
+  );
+
+  function toggleShown(): void {
+    const ids = new Set(selection);
+    for (const { id } of shown) {
+      if (allShownSelected) ids.delete(id);
+      else ids.add(id);
+    }
+    setSelection(ids);
   }
 
   function showEveryone(): void {
@@ -86,7 +100,7 @@ function StaffList({ office }: { office: Office }): ReactElement {
             person={person}
             office={office}
             selected={selection?.has(person.id)}
-            onPress={() => press(person)}
+            onPress={press}
           />
         )}
       </CardGrid>
@@ -94,15 +108,7 @@ function StaffList({ office }: { office: Office }): ReactElement {
         <SelectionBar
           count={chosen.length}
           allShownSelected={allShownSelected}
-          onToggleAll={() =>
-            setSelection(
-              new Set(
-                allShownSelected
-                  ? []
-                  : [...selection, ...shown.map(({ id }) => id)]
-              )
-            )
-          }
+          onToggleAll={toggleShown}
           onEdit={() => setOpened('selection')}
           onStop={() => setSelection(null)}
         />

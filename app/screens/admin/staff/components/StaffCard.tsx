@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -18,10 +18,10 @@ interface Props {
   office: Office;
   /** Given while people are being selected, when the card is a checkbox. */
   selected?: boolean;
-  onPress: () => void;
+  onPress: (person: StaffMember) => void;
 }
 
-export function StaffCard({
+export const StaffCard = memo(function StaffCard({
   person,
   office,
   selected,
@@ -43,7 +43,7 @@ export function StaffCard({
         key={typeof selected}
         role={selected === undefined ? 'button' : 'checkbox'}
         aria-checked={selected}
-        onPress={onPress}
+        onPress={() => onPress(person)}
         style={styles.main}
       >
         {selected === undefined ? (
@@ -95,7 +95,7 @@ export function StaffCard({
       </Touchable>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },

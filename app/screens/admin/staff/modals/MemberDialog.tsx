@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormDialog } from '@/components/FormDialog';
 import { IconLine } from '@/components/IconLine';
+import { Muted } from '@/components/Muted';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useSnackbar } from '@/contexts/SnackbarContext';
@@ -67,7 +68,7 @@ export function MemberDialog({ person, office, onClose }: Props): ReactElement {
       >
         {({ field, values }) => (
           <>
-            <IconLine icon="email-outline">{person.email}</IconLine>
+            <Muted selectable>{person.email}</Muted>
             {standing && (
               <Notice {...STANDING_LOOKS[standing]}>
                 {t(`staff.standingHelp.${standing}`)}
@@ -77,6 +78,11 @@ export function MemberDialog({ person, office, onClose }: Props): ReactElement {
               label={t('staff.roles')}
               hint={groupsHint(values.roles, values.mainSiteId)}
               {...field('roles')}
+            />
+            <SwitchRow
+              label={t('vocabulary.role.administrator')}
+              hint={t('staff.adminHelp')}
+              {...field('isAdmin')}
             />
             <SiteSelect
               label={t('staff.mainSite')}
@@ -98,11 +104,7 @@ export function MemberDialog({ person, office, onClose }: Props): ReactElement {
                 )}
               </IconLine>
             )}
-            <SwitchRow
-              label={t('vocabulary.role.administrator')}
-              hint={t('staff.adminHelp')}
-              {...field('isAdmin')}
-            />
+
             <Button
               mode="outlined"
               tone="danger"

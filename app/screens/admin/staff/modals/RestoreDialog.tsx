@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { IconLine } from '@/components/IconLine';
+import { Muted } from '@/components/Muted';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { StaffMember } from '@/contract/member';
 import { useApiCommand } from '@/hooks/useApiCommand';
@@ -33,7 +33,7 @@ export function RestoreDialog({
         );
       }}
     >
-      {email && <IconLine icon="email-outline">{email}</IconLine>}
+      {email && <Muted>{email}</Muted>}
     </ConfirmDialog>
   );
 }
