@@ -33,6 +33,8 @@ runCommand(async () => {
   const webApp = serveWebApp(`${dirname(__dirname)}/web`);
   mkdirSync(dirname(DATABASE_PATH), { recursive: true });
   const database = openDatabase(DATABASE_PATH);
+  // In KiB. The system caches the file too, so the driver's 16 MB is waste.
+  database.pragma('cache_size = -2000');
   const server: AidbellServer = createServer({
     database,
     mailer: createSmtpMailer(settings),

@@ -1,10 +1,11 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { serveWebApp } from '@/deploy/webApp';
 import { chromiumOptions } from './chromium';
 import { seedDemoSchool } from './demo/seedDemoSchool';
+import { startMetro } from './metro';
+import { proxyToMetro } from './metroProxy';
 import { createMovableClock } from './movableClock';
 import { drawOverview } from './pictures/overview';
 import { photographRescue } from './pictures/rescue';
@@ -24,7 +25,10 @@ async function remakeScreenshots(): Promise<void> {
   });
   const browser = await chromium.launch(chromiumOptions());
   try {
-    server.pages.use(serveWebApp(resolve('dist/web')));
+    proxyToMetro(
+      server,
+      process.env.METRO_URL ?? (await startMetro({ lan: false }))
+    );
     await seedDemoSchool(server);
     await photographRescue(browser, server, IMAGES);
     await drawOverview(browser, IMAGES);
@@ -35,4 +39,5 @@ async function remakeScreenshots(): Promise<void> {
   }
 }
 
-void remakeScreenshots();
+// Exiting is what stops the bundler.
+void remakeScreenshots().then(() => process.exit());
