@@ -1,4 +1,10 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import {
@@ -16,7 +22,6 @@ import { ServicesProvider } from '@/contexts/ServicesContext';
 import { SnackbarProvider } from '@/contexts/SnackbarContext';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import type { Services } from '@/services/createServices';
 
 const PAPER_SETTINGS = { icon: SvgIcon };
 
@@ -54,12 +59,12 @@ function Themed({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface Props {
-  services: Services;
-  children: ReactNode;
-}
+export type ProvidersProps = ComponentProps<typeof ServicesProvider>;
 
-export function Providers({ services, children }: Props): ReactElement {
+export function Providers({
+  services,
+  children,
+}: ProvidersProps): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ServicesProvider services={services}>

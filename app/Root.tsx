@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { CrashGuard } from '@/components/CrashGuard';
-import type { Services } from '@/services/createServices';
 import { GestureRoot } from './GestureRoot';
-import { Providers } from './Providers';
+import { Providers, type ProvidersProps } from './Providers';
 import { Gate } from './routes/Gate';
 
-export function Root({ services }: { services: Services }): ReactElement {
+export function Root({
+  services,
+}: Pick<ProvidersProps, 'services'>): ReactElement {
   return (
     <GestureRoot>
       <Providers services={services}>

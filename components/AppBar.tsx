@@ -77,9 +77,7 @@ export function AppBar({
         </View>
         {actions}
       </View>
-      <View style={styles.badge}>
-        <LinkBadge />
-      </View>
+      <View style={styles.badge}>{focused && <LinkBadge />}</View>
     </View>
   );
 }

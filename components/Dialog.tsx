@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, useAppTheme } from '@/constants/theme';
+import { useIsInFront } from '@/hooks/useIsInFront';
 import { Heading } from './Heading';
 import { Layer } from './Layer';
 
@@ -30,11 +31,13 @@ export function Dialog({
   scroll = true,
   tall = !scroll,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
   const [room, setRoom] = useState(0);
   const [needed, setNeeded] = useState(0);
+  // A half-filled form waits behind the emergency that its user accepted.
+  if (!useIsInFront()) return null;
   // Rules above and below the content tell that it scrolls.
   const borderColor = needed > room + 1 ? colors.outline : 'transparent';
   return (
@@ -53,6 +56,7 @@ export function Dialog({
               marginTop: top + SPACE.md,
               marginBottom: bottom + SPACE.md,
               backgroundColor: colors.surface,
+              borderColor: colors.outlineVariant,
             },
           ]}
         >
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: 520,
+    borderWidth: 1,
     borderRadius: SPACE.xl,
   },
   rules: { borderTopWidth: 1, borderBottomWidth: 1 },

@@ -15,7 +15,7 @@ import { Loading } from './Loading';
  * when offline, and take the alarm down with the rest; this offers a retry.
  */
 export function lazyPart<Props extends object>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
+  load: () => Promise<ComponentType<Props>>,
   Frame: ComponentType<{ children: ReactNode }> = Fragment
 ): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
@@ -28,9 +28,9 @@ export function lazyPart<Props extends object>(
     useEffect(() => {
       if (Part || failed) return;
       load().then(
-        module => {
-          loaded = module.default;
-          setPart(() => module.default);
+        part => {
+          loaded = part;
+          setPart(() => part);
         },
         () => setFailed(true)
       );

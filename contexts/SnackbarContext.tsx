@@ -50,21 +50,25 @@ export function SnackbarProvider({
       <View style={styles.app} onStartShouldSetResponderCapture={clearTheWay}>
         {children}
       </View>
-      {message && (
-        <Snackbar
-          key={message.id}
-          visible
-          role="status"
-          duration={message.action ? 10_000 : 3_000 + 40 * message.text.length}
-          action={message.action}
-          onDismiss={() => setMessage(undefined)}
-          wrapperStyle={styles.wrapper}
-          // With nothing to press, it must not swallow a touch meant for SOS.
-          style={[styles.bar, !message.action && styles.passive]}
-        >
-          {message.text}
-        </Snackbar>
-      )}
+      <View aria-live="polite" style={[StyleSheet.absoluteFill, styles.stage]}>
+        {message && (
+          <Snackbar
+            key={message.id}
+            visible
+            role="status"
+            duration={
+              message.action ? 10_000 : 3_000 + 40 * message.text.length
+            }
+            action={message.action}
+            onDismiss={() => setMessage(undefined)}
+            wrapperStyle={styles.wrapper}
+            // With nothing to press, it must not swallow a touch meant for SOS.
+            style={[styles.bar, !message.action && styles.passive]}
+          >
+            {message.text}
+          </Snackbar>
+        )}
+      </View>
     </Context>
   );
 }
@@ -77,6 +81,7 @@ export function useSnackbar(): Messenger {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
+  stage: { pointerEvents: 'box-none' },
   // Clear of the tab bar and of a floating or pinned button.
   wrapper: { bottom: 136, alignItems: 'center' },
   bar: { maxWidth: FORM_WIDTH, width: '92%' },

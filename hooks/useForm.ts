@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormik } from 'formik';
-import type { ZodType } from 'zod';
+import * as z from 'zod';
 import { fieldProblems, type FieldProblem } from '@/contract/fields';
 import { toFailure, type ApiFailure, type FailureCode } from './failure';
 
+// The web app's content security policy forbids the `eval` that zod would try.
+z.config({ jitless: true });
+
 export interface FormOptions<Values, Parsed> {
-  schema: ZodType<Parsed>;
+  schema: z.ZodType<Parsed>;
   initial: Values;
   onSubmit: (parsed: Parsed) => unknown;
   /** Refusals that belong under a field. */

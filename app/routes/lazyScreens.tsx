@@ -5,9 +5,11 @@ import { Screen } from '@/components/Screen';
 import type { TabParams } from './types';
 
 // An area is one download: code that two downloads share would load at start.
-const log = () => import('@/app/screens/log');
-const admin = () => import('@/app/screens/admin');
-const settings = () => import('@/app/screens/settings/SettingsScreen');
+const AREAS = {
+  log: () => import('@/app/screens/log'),
+  admin: () => import('@/app/screens/admin'),
+  settings: () => import('@/app/screens/settings/SettingsScreen'),
+};
 
 function frame(
   tab: keyof TabParams,
@@ -24,29 +26,35 @@ function frame(
 }
 
 export const Log = lazyPart(
-  async () => ({ default: (await log()).LogScreen }),
+  async () => (await AREAS.log()).LogScreen,
   frame('Log')
 );
 export const LogDetail = lazyPart(
-  async () => ({ default: (await log()).LogDetailScreen }),
+  async () => (await AREAS.log()).LogDetailScreen,
   frame('Log', true)
 );
 export const Admin = lazyPart(
-  async () => ({ default: (await admin()).AdminScreen }),
+  async () => (await AREAS.admin()).AdminScreen,
   frame('Admin')
 );
 export const StaffImport = lazyPart(
-  async () => ({ default: (await admin()).StaffImportScreen }),
+  async () => (await AREAS.admin()).StaffImportScreen,
   frame('Admin', true)
 );
 export const Scorecard = lazyPart(
-  async () => ({ default: (await admin()).ScorecardScreen }),
+  async () => (await AREAS.admin()).ScorecardScreen,
   frame('Admin', true)
 );
-export const Settings = lazyPart(settings, frame('Settings'));
+export const Settings = lazyPart(
+  async () => (await AREAS.settings()).default,
+  frame('Settings')
+);
 
 /** Log and Settings must open offline too, so they follow once Home is up. */
 export function fetchAhead(): () => void {
-  const timer = setTimeout(() => Promise.allSettled([log(), settings()]), 2000);
+  const timer = setTimeout(
+    () => Promise.allSettled([AREAS.log(), AREAS.settings()]),
+    2000
+  );
   return () => clearTimeout(timer);
 }

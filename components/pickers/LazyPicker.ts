@@ -1,3 +1,5 @@
 import { lazyPart } from '../lazyPart';
 
-export const LazyPicker = lazyPart(() => import('./Picker'));
+export const LazyPicker = lazyPart(
+  async () => (await import('./Picker')).default
+);

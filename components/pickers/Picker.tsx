@@ -1,17 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Calendar,
   enGB,
   it,
   registerTranslation,
-  TimePicker,
 } from 'react-native-paper-dates';
 import { SPACE } from '@/constants/theme';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useLanguage } from '@/hooks/useLanguage';
 import { LOCALES, pad } from '@/locales/format';
+import { Clock } from './Clock';
 
 registerTranslation(LOCALES.en, enGB);
 registerTranslation(LOCALES.it, it);
@@ -43,42 +42,8 @@ function toDay(date: Date | undefined): Day {
 }
 
 export default function Picker(props: Props): ReactElement {
-  const { t } = useTranslation();
   const locale = LOCALES[useLanguage()];
-  const [hand, setHand] = useState<'hours' | 'minutes'>('hours');
-
-  // The picker has no way to name its two inputs for a screen reader.
-  function nameInputs(clock: unknown): void {
-    if (Platform.OS !== 'web' || !(clock instanceof HTMLElement)) return;
-    const names = [t('common.hours'), t('common.minutes')];
-    clock
-      .querySelectorAll('input')
-      .forEach((input, index) =>
-        input.setAttribute('aria-label', names[index])
-      );
-  }
-
-  if (props.kind === 'time') {
-    const [hours, minutes] = props.value.split(':').map(Number);
-    return (
-      <View ref={nameInputs} style={styles.clock}>
-        <TimePicker
-          locale={locale}
-          use24HourClock
-          inputType="picker"
-          focused={hand}
-          hours={hours}
-          minutes={minutes}
-          onFocusInput={setHand}
-          onChange={next => {
-            if (next.focused) setHand(next.focused);
-            // The dial calls midnight 24.
-            props.onChange(`${pad(next.hours % 24)}:${pad(next.minutes % 60)}`);
-          }}
-        />
-      </View>
-    );
-  }
+  if (props.kind === 'time') return <Clock locale={locale} {...props} />;
 
   return (
     <View style={styles.calendar}>
@@ -108,6 +73,5 @@ export default function Picker(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  clock: { alignItems: 'center' },
   calendar: { flexBasis: 400, flexShrink: 1, marginHorizontal: -SPACE.lg },
 });

@@ -36,6 +36,7 @@ export default {
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  rangeHint: 'Pick the first and last day. Scroll for other months.',
   hours: 'Hours',
   minutes: 'Minutes',
   everyDay: 'Every day',

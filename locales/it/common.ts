@@ -41,6 +41,7 @@ export default {
   discardMessage: 'Quello che hai inserito non è stato salvato.',
   discard: 'Scarta',
   keepEditing: 'Continua',
+  rangeHint: 'Scegli il primo e l’ultimo giorno. Scorri per gli altri mesi.',
   hours: 'Ore',
   minutes: 'Minuti',
   everyDay: 'Tutti i giorni',

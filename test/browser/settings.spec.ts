@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support';
-import { alarmOn, button, level, shown } from './support/rescue';
+import { accept, alarmOn, button, level, shown } from './support/rescue';
 
 const quiet = page => page.getByRole('switch', { name: 'Do not disturb' });
 
@@ -76,14 +76,14 @@ test('an alarm covers a form, is not answered by typing, and gives the text back
   const { page, school } = await openSettings(world);
   await button(page, 'Change your name').click();
   await page.getByRole('textbox').fill('Bruno M. Galli');
-  const { id } = await school.head.api('POST /emergencies', {
+  await school.head.api('POST /emergencies', {
     body: { level: 'conscious', siteId: school.sites[0].id },
   });
   await expect(alarmOn(page)).toBeVisible();
   await page.keyboard.type(' a b\n');
-  await school.head.api('POST /emergencies/:id/cancel', { params: { id } });
-  await expect(alarmOn(page)).toBeHidden();
-  await page.keyboard.press('Escape');
+  await accept(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Back').click();
 
   await expect(
     page.getByRole('dialog', { name: 'Change your name' })

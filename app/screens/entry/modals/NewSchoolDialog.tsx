@@ -6,9 +6,9 @@ import { Dialog } from '@/components/Dialog';
 import { lazyPart } from '@/components/lazyPart';
 import { useMe } from '@/hooks/useMe';
 
-const InviteCode = lazyPart(async () => ({
-  default: (await import('@/app/screens/admin')).InviteCode,
-}));
+const InviteCode = lazyPart(
+  async () => (await import('@/app/screens/admin')).InviteCode
+);
 
 export function NewSchoolDialog({
   onClose,
