@@ -9,8 +9,6 @@ export default {
     dates: 'Expiry dates',
   },
   site: 'Site',
-  andMore_one: '{{names}} and 1 more',
-  andMore_other: '{{names}} and {{count}} more',
   state: {
     ready: '{{reachable}} of {{total}} reachable',
     offShift: '{{reachable}} of {{total}} reachable',
@@ -53,6 +51,7 @@ export default {
     iphone: 'Rings only while Aidbell is open',
     none: 'Not signed in on any device',
   },
+  quiet: 'Do not disturb',
   quietNoEnd: 'Do-not-disturb with no end date',
   quietUntil: 'Do-not-disturb until {{date}}',
   quietForGood_one: '{{name}} has do-not-disturb on with no end date.',

@@ -9,8 +9,6 @@ export default {
     dates: 'Scadenze',
   },
   site: 'Sede',
-  andMore_one: '{{names}} e un’altra persona',
-  andMore_other: '{{names}} e altri {{count}}',
   state: {
     ready: 'In linea: {{reachable}} su {{total}}',
     offShift: 'In linea: {{reachable}} su {{total}}',
@@ -53,6 +51,7 @@ export default {
     iphone: 'Suona solo mentre Aidbell è aperta',
     none: 'Non ha fatto l’accesso su nessun dispositivo',
   },
+  quiet: 'Non disturbare',
   quietNoEnd: 'Non disturbare senza data di fine',
   quietUntil: 'Non disturbare fino al giorno {{date}}',
   quietForGood_one: '{{name}} ha attivato Non disturbare senza data di fine.',
@@ -60,7 +59,7 @@ export default {
     '{{count}} addetti hanno attivato Non disturbare senza data di fine.',
   people: {
     reachable: 'Raggiungibili',
-    unreachable: 'Irraggiungibili',
+    unreachable: 'Non raggiungibili',
     untested: 'Senza prova',
     search: 'Cerca nome, ruolo o sede',
     onlyResponders: 'Sono elencati solo gli addetti e gli amministratori.',

@@ -27,10 +27,18 @@ export function drillRoutes(api: Api, ctx: ServerContext): void {
       );
     }
     const drill = await rescues.raise(member, body, { drill: true });
-    recordChange(ctx, member, 'drillStarted', {
-      subject: drill.siteName!,
-      emergencyId: drill.id,
-    });
+    // Two copies of a request can arrive before either is saved.
+    const logged = db.get(
+      'SELECT 1 FROM changes WHERE schoolId = ? AND emergencyId = ?',
+      schoolId,
+      drill.id
+    );
+    if (!logged) {
+      recordChange(ctx, member, 'drillStarted', {
+        subject: drill.siteName!,
+        emergencyId: drill.id,
+      });
+    }
     return drill;
   });
 

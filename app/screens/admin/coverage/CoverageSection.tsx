@@ -42,7 +42,7 @@ export default function CoverageSection(): ReactElement {
       {options.length > 1 && (
         <View style={styles.site}>
           <Select
-            icon="domain"
+            icon="office-building"
             label={t('readiness.site')}
             options={options}
             value={id}

@@ -27,9 +27,10 @@ export default function OverviewSection(): ReactElement {
   const { emergencies, loaded, failure, retry } = useActiveEmergencies({
     withLists: true,
   });
-  const unanswered = emergencies.filter(awaitsAnswer).length;
+  const real = emergencies.filter(({ drill }) => !drill);
+  const unanswered = real.filter(awaitsAnswer).length;
   const quiet = sites.filter(
-    site => !emergencies.some(({ siteId }) => siteId === site.id)
+    site => !real.some(({ siteId }) => siteId === site.id)
   ).length;
   const live = link !== 'reconnecting' && !failure;
 
@@ -64,13 +65,13 @@ export default function OverviewSection(): ReactElement {
                 },
                 {
                   label: t('overview.inHand'),
-                  value: emergencies.length - unanswered,
+                  value: real.length - unanswered,
                   icon: 'run-fast',
                 },
                 {
                   label: t('overview.quietSites'),
                   value: `${quiet}/${sites.length}`,
-                  icon: 'domain',
+                  icon: 'office-building',
                   tone: 'neutral',
                 },
               ]}

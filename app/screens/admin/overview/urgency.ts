@@ -1,8 +1,12 @@
 import type { Emergency } from '@/contract/emergency';
 
-/** Nobody is in charge, or a later call for help still waits for an answer. */
-export function awaitsAnswer({ status, callOuts }: Emergency): boolean {
-  return status === 'open' || callOuts.some(callOut => callOut.open);
+/** Nobody is in charge, or a later call or a job still waits for someone. */
+export function awaitsAnswer({ status, callOuts, jobs }: Emergency): boolean {
+  return (
+    status === 'open' ||
+    callOuts.some(callOut => callOut.open) ||
+    jobs.some(job => !job.takenById && !job.doneAt)
+  );
 }
 
 function rank(emergency: Emergency): number {

@@ -1,10 +1,13 @@
 import { REACHES, type Responder } from '@/contract/readiness';
 
+/** Holds a role, but is not alerted for it. */
+export function isResting(person: Responder): boolean {
+  return person.doNotDisturb && person.roles.length > 0;
+}
+
 /** Do-not-disturb that nothing will end, which is easily forgotten. */
 export function isQuietForGood(person: Responder): boolean {
-  return (
-    person.doNotDisturb && !person.doNotDisturbUntil && person.roles.length > 0
-  );
+  return isResting(person) && !person.doNotDisturbUntil;
 }
 
 function concern(person: Responder): number {

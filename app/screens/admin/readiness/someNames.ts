@@ -1,12 +1,5 @@
-import type { TFunction } from 'i18next';
-
-/** "Bea, Ben and 3 more". */
-export function someNames(
-  shown: string[],
-  total: number,
-  t: TFunction
-): string {
-  const names = shown.join(', ');
-  const count = total - shown.length;
-  return count > 0 ? t('readiness.andMore', { names, count }) : names;
+/** "Bea, Ben +3". */
+export function someNames(shown: string[], total: number): string {
+  const rest = total - shown.length;
+  return shown.join(', ') + (rest > 0 ? ` +${rest}` : '');
 }

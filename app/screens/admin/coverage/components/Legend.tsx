@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     rowGap: SPACE.sm,
   },
   entry: {
-    minWidth: 140,
+    minWidth: 152,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

@@ -48,9 +48,7 @@ export function DayDialog({ role, day, onClose }: Props): ReactElement {
               {start}–{end}
             </Text>
             <Muted>
-              {count
-                ? someNames(names, count, t)
-                : t(`coverage.state.${state}`)}
+              {count ? someNames(names, count) : t(`coverage.state.${state}`)}
             </Muted>
           </View>
         </View>

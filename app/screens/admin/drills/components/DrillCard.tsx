@@ -22,7 +22,7 @@ export function DrillCard({ drill }: { drill: Drill }): ReactElement {
       icon={LEVEL_ICONS[level]}
       tone={level}
       title={t(`vocabulary.level.${level}`)}
-      subtitle={`${siteName} · ${format.dateTime(createdAt)}`}
+      subtitle={`${format.dateTime(createdAt)} · ${siteName}`}
       onPress={() => navigation.navigate('Scorecard', { id })}
       style={styles.card}
     >

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Muted } from '@/components/Muted';
 import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
+import { TitleRow } from '@/components/TitleRow';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import { DRILL_TARGET_SECONDS, type Drill } from '@/contract/drill';
 import { useFormat } from '@/hooks/useFormat';
@@ -31,8 +31,7 @@ export function StageBars({
         const look = RESULT_LOOKS[inTime ? 'met' : 'missed'];
         return (
           <View key={stage} accessible role="group" style={styles.stage}>
-            <View style={styles.caption}>
-              <Text variant="titleSmall">{t(`drills.stage.${stage}`)}</Text>
+            <TitleRow title={t(`drills.stage.${stage}`)}>
               {seconds === null ? (
                 <Tag
                   icon="minus-circle-outline"
@@ -48,7 +47,7 @@ export function StageBars({
                   })}
                 />
               )}
-            </View>
+            </TitleRow>
             <View
               style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
             >
@@ -79,12 +78,6 @@ export function StageBars({
 
 const styles = StyleSheet.create({
   stage: { gap: SPACE.sm },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   track: { minWidth: SPACE.sm, height: SPACE.sm, borderRadius: SPACE.xs },
   target: {
     position: 'absolute',

@@ -39,7 +39,6 @@ export const EmergencyCard = memo(function EmergencyCard({
   return (
     <Card style={styles.fill}>
       <Touchable
-        role="link"
         onPress={() => navigation.navigate('Emergency', { id })}
         style={styles.pressable}
       >

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card } from '@/components/Card';
 import { Heading } from '@/components/Heading';
-import { IconCard } from '@/components/IconCard';
+import { Muted } from '@/components/Muted';
 import { Tag } from '@/components/Tag';
-import { SPACE } from '@/constants/theme';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
 import type { Site } from '@/contract/site';
 import { useReadinessGaps } from '@/hooks/useReadinessGaps';
@@ -18,6 +21,7 @@ interface Props {
 export function SiteBoard({ sites, emergencies }: Props): ReactElement {
   const { t } = useTranslation();
   const openSection = useOpenSection();
+  const { fontScale } = useWindowDimensions();
   const gaps = useReadinessGaps();
 
   return (
@@ -30,23 +34,36 @@ export function SiteBoard({ sites, emergencies }: Props): ReactElement {
           const gapCount = gaps.filter(({ siteId }) => siteId === id).length;
           const calm = t(here.length ? 'overview.drill' : 'overview.quiet');
           return (
-            <IconCard
+            <Card
               key={id}
-              icon={count ? 'alarm-light' : 'domain'}
-              tone={count ? 'danger' : 'neutral'}
-              title={name}
-              subtitle={count ? t('overview.active', { count }) : calm}
-              onPress={() => openSection('readiness')}
-              style={styles.site}
+              style={[styles.site, { flexBasis: 156 * fontScale }]}
             >
-              {gapCount > 0 && (
-                <Tag
-                  icon="alert-circle"
-                  tone="danger"
-                  label={t('overview.gaps', { count: gapCount })}
-                />
-              )}
-            </IconCard>
+              <Touchable
+                onPress={() => openSection('readiness')}
+                style={styles.content}
+              >
+                <Text variant="titleSmall" style={styles.name}>
+                  {name}
+                </Text>
+                {count ? (
+                  <Tag
+                    solid
+                    icon="alarm-light"
+                    tone="danger"
+                    label={t('overview.active', { count })}
+                  />
+                ) : (
+                  <Muted>{calm}</Muted>
+                )}
+                {gapCount > 0 && (
+                  <Tag
+                    icon="alert-circle"
+                    tone="danger"
+                    label={t('overview.gaps', { count: gapCount })}
+                  />
+                )}
+              </Touchable>
+            </Card>
           );
         })}
       </View>
@@ -56,5 +73,12 @@ export function SiteBoard({ sites, emergencies }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   sites: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  site: { flexGrow: 1, flexShrink: 1, flexBasis: 216 },
+  site: { flexGrow: 1, flexShrink: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    borderRadius: RADIUS,
+  },
+  name: { fontWeight: '700' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { Muted } from '@/components/Muted';
 import { Tag } from '@/components/Tag';
+import { TitleRow } from '@/components/TitleRow';
 import { Touchable } from '@/components/Touchable';
 import { ROLE_ICONS, SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { isGap, type Cover, type Responder } from '@/contract/readiness';
@@ -26,8 +27,7 @@ export function CoverRow({ cover, people, onPress }: Props): ReactElement {
   const total = people.length;
   const names = someNames(
     people.slice(0, NAMES_SHOWN).map(person => person.displayName),
-    total,
-    t
+    total
   );
 
   return (
@@ -41,16 +41,13 @@ export function CoverRow({ cover, people, onPress }: Props): ReactElement {
         color={gap ? tones.danger.text : colors.onSurfaceVariant}
       />
       <View style={styles.body}>
-        <View style={styles.top}>
-          <Text variant="titleSmall" style={styles.role}>
-            {t(`vocabulary.roleShort.${role}`)}
-          </Text>
+        <TitleRow title={t(`vocabulary.roleShort.${role}`)}>
           <Tag
             {...COVER_LOOKS[state]}
             solid={gap}
             label={t(`readiness.state.${state}`, { reachable, total })}
           />
-        </View>
+        </TitleRow>
         <Muted variant="bodySmall">
           {t(`readiness.wouldRing.${tier}`, { names })}
         </Muted>
@@ -68,12 +65,4 @@ const styles = StyleSheet.create({
     borderRadius: SPACE.sm,
   },
   body: { flex: 1, gap: 2 },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  role: { fontWeight: '700' },
 });

@@ -10,7 +10,7 @@ import { StatTiles } from '@/components/StatTiles';
 import { SPACE } from '@/constants/theme';
 import type { Responder } from '@/contract/readiness';
 import { useMe } from '@/hooks/useMe';
-import { mostWorryingFirst } from '../concern';
+import { isResting, mostWorryingFirst } from '../concern';
 import { ResponderDetails } from './ResponderDetails';
 
 export function PeopleView({
@@ -38,7 +38,7 @@ export function PeopleView({
     [responders, sites, t]
   );
   const reachable = responders.filter(
-    ({ reach }) => reach === 'reachable'
+    person => person.reach === 'reachable' && !isResting(person)
   ).length;
   const untested = responders.filter(
     ({ devices }) => !devices.some(device => device.testedAt)

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { IconLine } from '@/components/IconLine';
 import { Muted } from '@/components/Muted';
 import { Tag } from '@/components/Tag';
+import { TitleRow } from '@/components/TitleRow';
 import type { IconName } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
 import type { DeviceReach, Responder } from '@/contract/readiness';
 import type { DevicePlatform } from '@/contract/vocabulary';
 import { useFormat } from '@/hooks/useFormat';
 import { useServerNow } from '@/hooks/useServerNow';
-import { isQuietForGood } from '../concern';
+import { isQuietForGood, isResting } from '../concern';
 import { REACH_LOOKS } from '../looks';
 
 const PLATFORM_ICONS: Record<DevicePlatform, IconName> = {
@@ -60,21 +60,28 @@ function DeviceLines({ device }: { device: DeviceReach }): ReactElement {
 interface Props {
   person: Responder;
   subtitle?: string;
+  /** An administrator alerted as the last resort rings despite do-not-disturb. */
+  asLastResort?: boolean;
 }
 
-export function ResponderDetails({ person, subtitle }: Props): ReactElement {
+export function ResponderDetails({
+  person,
+  subtitle,
+  asLastResort,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { displayName, reach, devices, doNotDisturbUntil } = person;
 
   return (
     <View accessible role="group" style={styles.details}>
-      <View style={styles.top}>
-        <Text variant="titleMedium" style={styles.name}>
-          {displayName}
-        </Text>
-        <Tag {...REACH_LOOKS[reach]} label={t(`readiness.reach.${reach}`)} />
-      </View>
+      <TitleRow title={displayName} variant="titleMedium">
+        {isResting(person) && reach === 'reachable' && !asLastResort ? (
+          <Tag icon="bell-off" tone="warning" label={t('readiness.quiet')} />
+        ) : (
+          <Tag {...REACH_LOOKS[reach]} label={t(`readiness.reach.${reach}`)} />
+        )}
+      </TitleRow>
       {subtitle ? <Muted>{subtitle}</Muted> : null}
       {isQuietForGood(person) && (
         <IconLine icon="bell-off" tone="warning">
@@ -98,12 +105,4 @@ export function ResponderDetails({ person, subtitle }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   details: { gap: SPACE.xs },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  name: { flexShrink: 1, fontWeight: '700' },
 });

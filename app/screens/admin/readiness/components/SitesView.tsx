@@ -45,7 +45,7 @@ export function SitesView({
         header={header}
       >
         {({ id: siteId, name, covers }) => (
-          <Panel icon="domain" title={name} style={styles.site}>
+          <Panel icon="office-building" title={name} style={styles.site}>
             <View role="group" aria-label={name} style={styles.covers}>
               {covers.map(cover => (
                 <CoverRow

@@ -63,7 +63,12 @@ export function CoverDialog({
             {t(`readiness.explained.${cover.state}`)}
           </Notice>
         }
-        renderItem={({ item }) => <ResponderDetails person={item} />}
+        renderItem={({ item }) => (
+          <ResponderDetails
+            person={item}
+            asLastResort={cover.tier === 'administrators'}
+          />
+        )}
       />
     </Dialog>
   );
