@@ -5,11 +5,11 @@ import type { LaunchOptions } from '@playwright/test';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const folders = process.env.PATH?.split(delimiter) ?? [];
   const found =
-    CHROMIUM_PATH ??
+    process.env.CHROMIUM_PATH ??
     COMMANDS.flatMap(command =>
-      PATH.split(delimiter).map(folder => join(folder, command))
+      folders.map(folder => join(folder, command))
     ).find(existsSync);
   if (!found) {
     throw new Error(

@@ -5,11 +5,11 @@ import { pageRoutes } from './page/routes';
 import { exitWith, runDevServer } from './runDevServer';
 
 async function main(): Promise<void> {
-  const { HOST, METRO_URL } = process.env;
   const server = await runDevServer();
   console.log('Preparing the app. The first time takes a minute or two.');
   const [metroUrl] = await Promise.all([
-    METRO_URL ?? startMetro({ lan: HOST === '0.0.0.0' }),
+    process.env.METRO_URL ??
+      startMetro({ lan: process.env.HOST === '0.0.0.0' }),
     seedDemoSchool(server),
   ]);
   server.pages.use(pageRoutes(server));

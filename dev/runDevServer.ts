@@ -3,17 +3,11 @@ import { startDevServer, type DevServer } from './startDevServer';
 
 /** Starts the dev server as the environment says, until a signal ends it. */
 export async function runDevServer(): Promise<DevServer> {
-  const {
-    PORT = '3000',
-    HOST,
-    DATABASE_PATH = 'data/dev.sqlite',
-    PUBLIC_URL,
-  } = process.env;
   const server = await startDevServer({
-    port: Number(PORT),
-    host: HOST,
-    databasePath: DATABASE_PATH,
-    publicUrl: PUBLIC_URL,
+    port: Number(process.env.PORT || 3000),
+    host: process.env.HOST || undefined,
+    databasePath: process.env.DATABASE_PATH || 'data/dev.sqlite',
+    publicUrl: process.env.PUBLIC_URL || undefined,
     log: pino({ level: 'warn' }),
   });
 

@@ -19,15 +19,15 @@ interface Session {
 
 /** A real server on its own database, serving the web app. */
 export async function startWorld(windows: Windows) {
-  const { METRO_URL } = process.env;
+  const metroUrl = process.env.METRO_URL;
   const folder = mkdtempSync(join(tmpdir(), 'aidbell-browser-'));
   const server = await startDevServer({
     databasePath: join(folder, 'aidbell.sqlite'),
-    beforeApi: METRO_URL
+    beforeApi: metroUrl
       ? undefined
       : app => app.use(securityHeaders({ https: false })),
   });
-  if (METRO_URL) proxyToMetro(server, METRO_URL);
+  if (metroUrl) proxyToMetro(server, metroUrl);
   else server.pages.use(serveWebApp(resolve('dist/web')));
 
   const { db, live, scheduler, publicUrl } = server.context;
