@@ -1,3 +1,10 @@
+import {
+  DUTY_FIELDS,
+  changedDuties,
+  editDuties,
+  type Duties,
+  type DutyField,
+} from '@/contract/duties';
 import type { Member, MemberEdit, StaffMember } from '@/contract/member';
 import type { ChangeAction } from '@/contract/privacy';
 import { recordChange } from '../changeLog/recordChange';
@@ -5,13 +12,6 @@ import type { ServerContext } from '../context';
 import { Refusal } from '../http/refusal';
 import { shiftsOf } from '../shifts/rows';
 import { sitesOf } from '../sites/rows';
-import {
-  DUTY_FIELDS,
-  changedDuties,
-  editDuties,
-  type Duties,
-  type DutyField,
-} from './duties';
 import { requireAnotherAdministrator } from './lastAdministrator';
 import { saveDuties } from './saveDuties';
 

@@ -1,5 +1,5 @@
+import type { Duties } from '@/contract/duties';
 import type { Db } from '../database/db';
-import type { Duties } from './duties';
 
 // Each statement here serves everyone at once. Row by row, an edit of thousands
 // would hold up alarms several times as long.

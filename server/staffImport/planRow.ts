@@ -1,8 +1,8 @@
+import { changedDuties, editDuties, type Duties } from '@/contract/duties';
 import type { StaffMember } from '@/contract/member';
 import type { Shift } from '@/contract/shift';
 import type { Site } from '@/contract/site';
 import type { ImportProblem, ImportRow } from '@/contract/staffImport';
-import { changedDuties, editDuties, type Duties } from '../members/duties';
 import { createDirectory } from './directory';
 import { problem } from './problems';
 import type { Entry } from './readEntries';

@@ -59,7 +59,7 @@ const roleWord = dictionary<Role>({
 export function roleNamed(text: string): Role | undefined {
   return roleWord(
     fold(text).replace(
-      /^addett[oaie] (al |ai |alla |alle |all')?| officers?$/g,
+      /^addett[oaie] (al |ai |alla |alle |all)?| officers?$/g,
       ''
     )
   );

@@ -71,5 +71,11 @@ export function ShiftCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  tags: {
+    flexGrow: 1,
+    alignContent: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+  },
 });

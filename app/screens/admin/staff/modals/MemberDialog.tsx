@@ -8,8 +8,12 @@ import { Muted } from '@/components/Muted';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { memberBody, type StaffMember } from '@/contract/member';
-import type { Role } from '@/contract/vocabulary';
+import { editDuties } from '@/contract/duties';
+import {
+  memberBody,
+  type MemberEdit,
+  type StaffMember,
+} from '@/contract/member';
 import { useApiCommand } from '@/hooks/useApiCommand';
 import type { Office } from '@/hooks/useOffice';
 import { changedFields } from '../../changedFields';
@@ -40,14 +44,11 @@ export function MemberDialog({ person, office, onClose }: Props): ReactElement {
   } = person;
   const standing = standingOf(person);
 
-  function groupsHint(chosen: Role[], siteId: string): string | undefined {
-    if (!chosen.includes('coordinator')) return undefined;
-    const groups = person.coordinatorAt.length
-      ? person.coordinatorAt
-      : [siteId];
-    return t('staff.coordinatorAt', {
-      sites: groups.map(office.siteName).join(', '),
-    });
+  function groupsHint(values: MemberEdit): string {
+    const sites = editDuties(person, values)
+      .coordinatorAt.map(office.siteName)
+      .join(', ');
+    return sites && t('staff.coordinatorAt', { sites });
   }
 
   return (
@@ -76,7 +77,7 @@ export function MemberDialog({ person, office, onClose }: Props): ReactElement {
             )}
             <RoleChips
               label={t('staff.roles')}
-              hint={groupsHint(values.roles, values.mainSiteId)}
+              hint={groupsHint(values)}
               {...field('roles')}
             />
             <SwitchRow

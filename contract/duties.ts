@@ -1,5 +1,5 @@
-import type { MemberEdit, StaffMember } from '@/contract/member';
-import { ROLES } from '@/contract/vocabulary';
+import type { MemberEdit, StaffMember } from './member';
+import { ROLES } from './vocabulary';
 
 export const DUTY_FIELDS = ['roles', 'mainSiteId', 'shiftIds'] as const;
 export type DutyField = (typeof DUTY_FIELDS)[number];
