@@ -21,6 +21,17 @@ function mayAutoplay(): boolean {
   return allowed;
 }
 
+const buffers: Partial<Record<SoundName, AudioBuffer>> = {};
+
+function bufferOf(name: SoundName): AudioBuffer {
+  if (buffers[name]) return buffers[name];
+  const samples = synthesise(name);
+  const { length } = samples;
+  const buffer = new AudioBuffer({ length, sampleRate: SAMPLE_RATE });
+  buffer.copyToChannel(samples, 0);
+  return (buffers[name] = buffer);
+}
+
 export function createSpeaker(): Speaker {
   const blocked = createStore(!mayAutoplay());
   const waiting = new Set<(audio: AudioContext) => void>();
@@ -40,6 +51,8 @@ export function createSpeaker(): Speaker {
     waiting.clear();
   }
 
+  // Made now, so that the first alarm does not wait for it.
+  bufferOf('alarm');
   if (!blocked.get()) unblock();
   for (const gesture of ['click', 'keydown']) {
     window.addEventListener(gesture, unblock, { capture: true });
@@ -51,9 +64,7 @@ export function createSpeaker(): Speaker {
     play(name, { loop } = { loop: false }) {
       let source: AudioBufferSourceNode | undefined;
       function start(audio: AudioContext): void {
-        const samples = synthesise(name);
-        const buffer = audio.createBuffer(1, samples.length, SAMPLE_RATE);
-        buffer.copyToChannel(samples, 0);
+        const buffer = bufferOf(name);
         source = new AudioBufferSourceNode(audio, { buffer, loop });
         source.connect(audio.destination);
         source.start();
