@@ -7,7 +7,8 @@ import { useApiCall } from './useApiCall';
 
 type PagedKey = 'GET /log' | 'GET /changes' | 'GET /drills';
 
-type RowOf = { [Key in PagedKey]: ReplyOf<Key>['rows'][number] };
+type RowOf<Key extends PagedKey> =
+  ReplyOf<Key> extends { rows: (infer Row)[] } ? Row : never;
 
 interface Pages<Row> {
   rows: Row[] | undefined;
@@ -23,7 +24,7 @@ interface Pages<Row> {
 export function useApiPages<Key extends PagedKey>(
   key: Key,
   query?: LogFilter
-): Pages<RowOf[Key]> {
+): Pages<RowOf<Key>> {
   const call = useApiCall();
   const {
     data,
@@ -52,7 +53,7 @@ export function useApiPages<Key extends PagedKey>(
 
   return {
     rows: useMemo(
-      () => data?.pages.flatMap(page => page.rows as RowOf[Key][]),
+      () => data?.pages.flatMap(page => page.rows as RowOf<Key>[]),
       [data]
     ),
     updatedAt: dataUpdatedAt,

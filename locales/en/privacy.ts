@@ -21,6 +21,7 @@ export default {
     where:
       'Was a name typed by mistake? Open that emergency in the Log and redact it there.',
     help: 'Choose the words to take out. They go from the whole report, and cannot be brought back.',
+    noneChosen: 'Choose at least one word',
     result: 'Will read: {{text}}',
     confirm: 'Redact',
     done: 'Redacted',

@@ -21,6 +21,7 @@ export default {
     where:
       'È stato scritto un nome per errore? Apri l’emergenza nel Registro e oscuralo da lì.',
     help: 'Scegli le parole da togliere. Spariscono da tutto il rapporto e non si possono recuperare.',
+    noneChosen: 'Scegli almeno una parola',
     result: 'Diventerà: {{text}}',
     confirm: 'Oscura',
     done: 'Parole oscurate',

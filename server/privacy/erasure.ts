@@ -95,13 +95,14 @@ async function eraseBatch(
         );
       }
     });
-    // Emptied as it goes, the journal never grows enough to hold up an alarm.
+    // Many small checkpoints, since one large one would hold up an alarm.
     await nextTurn();
-    emptyJournal(db);
+    db.connection.pragma('wal_checkpoint(PASSIVE)');
     if (++chunks === CHUNKS_PER_BATCH) break;
   }
 
   if (count) {
+    emptyJournal(db);
     recordChange(ctx, { id: null, schoolId }, 'textErased', { count });
     announceRemoval(ctx, schoolId);
   }

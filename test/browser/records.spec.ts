@@ -5,7 +5,7 @@ import { button, shown } from './support/rescue';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
-test('the Log shows its saved copy as stale when offline, and after a start without the server', async ({
+test('the Log shows its saved copy as stale when offline, also after a cold start', async ({
   world,
 }) => {
   const page = await world.open((await schoolWithHistory(world)).head, DESKTOP);
@@ -18,17 +18,17 @@ test('the Log shows its saved copy as stale when offline, and after a start with
   await page.context().setOffline(false);
   await expect(page.getByText('stale')).toBeHidden();
 
-  const api = url => /^\/(me|log|emergencies|devices)/.test(url.pathname);
-  await page.route(api, route => route.abort());
-  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.reload();
+  await expect(logRows(page)).toHaveCount(3);
+  await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByText('stale')).toBeVisible();
   await expect(logRows(page)).toHaveCount(3);
   await choose(page, 'Site', 'Annex');
   await expect(logRows(page)).toHaveCount(2);
 
-  await page.unroute(api);
-  await button(page, 'Retry').click();
+  await page.context().setOffline(false);
   await expect(page.getByText('stale')).toBeHidden();
 });
 

@@ -72,8 +72,7 @@ export default function LogScreen(): ReactElement {
 const styles = StyleSheet.create({
   controls: {
     gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    padding: SPACE.lg,
     borderBottomWidth: 1,
   },
   rows: { flexGrow: 1 },

@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   across: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   left: { flex: 1 },
   right: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
   strong: { fontWeight: '700' },

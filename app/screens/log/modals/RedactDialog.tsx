@@ -45,7 +45,7 @@ export function RedactDialog({
       {({ values: { words }, field }) => (
         <>
           <Text variant="bodyMedium">{t('privacy.redact.help')}</Text>
-          {texts.map(({ id, label, text }) => {
+          {texts.map(({ id, label, text }, index) => {
             const result = blackOut(text, new Set(words));
             return (
               <ChipGroup
@@ -53,6 +53,11 @@ export function RedactDialog({
                 label={label}
                 options={wordOptions(text)}
                 {...field('words')}
+                error={
+                  index === 0 && field('words').error
+                    ? t('privacy.redact.noneChosen')
+                    : undefined
+                }
                 hint={
                   result === text
                     ? undefined

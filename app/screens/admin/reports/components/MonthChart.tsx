@@ -63,6 +63,7 @@ export function MonthChart({ months, style }: Props): ReactElement {
       </Muted>
       <View
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        testID="chart-area"
         style={styles.chart}
       >
         {width > 0 && (
