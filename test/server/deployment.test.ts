@@ -4,6 +4,8 @@ import {
   readFileSync,
   readdirSync,
   statSync,
+  statfsSync,
+  truncateSync,
   writeFileSync,
 } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
@@ -203,6 +205,16 @@ describe('backups', () => {
       await raise('After the restore');
     }
   );
+
+  test('are not taken where they would fill the disk', async () => {
+    const { aidbell, backups } = await startSchool();
+    await aidbell.stop();
+    const { blocks, bsize } = statfsSync(backups);
+    // The added length is a hole, which takes no room.
+    truncateSync(aidbell.databasePath, blocks * bsize);
+    expect(run(aidbell, 'backup').stderr).toContain('too little room');
+    expect(readdirSync(backups)).toHaveLength(1);
+  });
 
   test('that are cut short or empty replace nothing', async () => {
     const { aidbell } = await startSchool();
