@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
 function findChromium(): string {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
   const found =
     process.env.CHROMIUM_PATH ??
     COMMANDS.flatMap(command =>
