@@ -74,5 +74,5 @@ export function StaffTools({
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  search: { flexGrow: 1, flexBasis: 260 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
 });
