@@ -11,6 +11,7 @@ import { Tag } from '../Tag';
 import { respondersOf, STATE_LOOKS } from './responders';
 
 const SHOWN_AT_FIRST = 12;
+const SHOWN_PER_TAP = 60;
 
 /** Everyone who was alerted, those who are coming first. */
 export function ResponderList({
@@ -19,12 +20,12 @@ export function ResponderList({
   emergency: Emergency;
 }): ReactElement {
   const { t } = useTranslation();
-  const [expanded, setExpanded] = useState(false);
+  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const people = respondersOf(emergency);
   if (people.length === 0)
     return <Muted>{t('emergency.responders.nobody')}</Muted>;
 
-  const shown = expanded ? people : people.slice(0, SHOWN_AT_FIRST);
+  const shown = people.slice(0, limit);
   return (
     <>
       <View
@@ -60,8 +61,8 @@ export function ResponderList({
         })}
       </View>
       {shown.length < people.length && (
-        <Button mode="text" onPress={() => setExpanded(true)}>
-          {t('emergency.responders.showAll', { total: people.length })}
+        <Button mode="text" onPress={() => setLimit(limit + SHOWN_PER_TAP)}>
+          {t('emergency.responders.showMore', { left: people.length - limit })}
         </Button>
       )}
     </>

@@ -126,7 +126,7 @@ export default {
     rollCall: 'Roll call',
     nobody: 'Nobody was alerted.',
     inCharge: 'In charge',
-    showAll: 'Show all {{total}}',
+    showMore: 'Show more ({{left}} left)',
     count: '{{state}}: {{total}}',
   },
   timeline: {

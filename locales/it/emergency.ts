@@ -128,7 +128,7 @@ export default {
     rollCall: 'Appello',
     nobody: 'Nessuno è stato avvisato.',
     inCharge: 'Responsabile',
-    showAll: 'Mostra tutti ({{total}})',
+    showMore: 'Mostra altri ({{left}})',
     count: '{{state}}: {{total}}',
   },
   timeline: {

@@ -19,7 +19,7 @@ export default {
     coordinator: 'Incendio, terremoto',
   },
   hold: {
-    choose: 'Tocca un livello, poi tieni premuto qui',
+    choose: 'Tocca un livello, poi premi qui',
     send: "Tieni premuto per l'SOS",
     length: '2 secondi · {{site}}',
     holding: 'Continua a premere…',

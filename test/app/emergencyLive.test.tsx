@@ -33,7 +33,7 @@ const withStep = ({ body }) =>
 
 async function openLive(emergency, replies = {}) {
   const app = await renderApp({ emergencies: [emergency], replies });
-  await press(/Main building · Gym/);
+  await press(/conscious|coordinator/i);
   return app;
 }
 

@@ -161,3 +161,9 @@ test('denied notifications show a banner that leads to the remedy', async () => 
   await press(/You will not receive alarms/);
   expect(device.checkup.remedy).toHaveBeenCalledWith('permission');
 });
+
+test('a requester who is back on Home still learns that nobody has answered', async () => {
+  const { server } = await renderApp({ emergencies: [mine()] });
+  await announce(server, mine({ version: 2, notices: ['nobodyAnswered'] }));
+  expect(screen.getByText('Nobody has answered – call 112')).toBeOnTheScreen();
+});

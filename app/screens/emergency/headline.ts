@@ -82,7 +82,7 @@ export function headlineOf(
   const { status, notices, callOuts, outcome, allClearAt, drill } = emergency;
   if (status === 'closed' || status === 'cancelled') {
     return {
-      icon: 'flag-checkered',
+      icon: 'bell-off',
       tone: 'neutral',
       title: t(`emergency.headline.${status}`),
       details: texts(outcome && t(`vocabulary.outcome.${outcome}`)),

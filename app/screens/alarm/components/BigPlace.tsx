@@ -10,12 +10,17 @@ interface Props {
   color: string;
 }
 
+const LARGEST = 44;
+
 /** Short places shout; long ones shrink rather than lose a word. */
 function sizeFor(lines: string[]): number {
   const text = lines.join(' ');
   const longestWord = Math.max(...text.split(' ').map(word => word.length));
   return Math.round(
-    Math.max(22, Math.min(44, 230 / Math.sqrt(text.length), 500 / longestWord))
+    Math.max(
+      LARGEST / 2,
+      Math.min(LARGEST, 230 / Math.sqrt(text.length), 500 / longestWord)
+    )
   );
 }
 
@@ -23,17 +28,25 @@ export function BigPlace({
   emergency: { siteName, note },
   color,
 }: Props): ReactElement {
-  const lines = [siteName ?? '', note];
-  const fontSize = sizeFor(lines) * (useIsWide() ? 2 : 1);
+  const lines = [siteName ?? '', note].filter(Boolean);
+  const size = sizeFor(lines);
+  const fontSize = size * (useIsWide() ? 2 : 1);
   const type = { color, fontSize, lineHeight: Math.round(fontSize * 1.15) };
   return (
     <View style={styles.place}>
-      <Text style={[styles.line, type, !note && styles.strong]}>
-        {siteName}
-      </Text>
-      {note ? (
-        <Text style={[styles.line, type, styles.strong]}>{note}</Text>
-      ) : null}
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          maxFontSizeMultiplier={LARGEST / size}
+          style={[
+            styles.line,
+            type,
+            index === lines.length - 1 && styles.strong,
+          ]}
+        >
+          {line}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -31,11 +31,12 @@ const SHOWN_FOR = 60_000;
 function wordsFor(
   { kind, key }: News,
   emergency: Emergency | undefined,
+  memberId: string,
   t: TFunction
 ): { icon: IconName; tone: Tone; title: string; detail?: string } {
   if (!emergency)
     return {
-      icon: 'flag-checkered',
+      icon: 'bell-off',
       tone: 'neutral',
       title: t('emergency.headline.closed'),
       detail: t('alarm.news.notNeeded'),
@@ -51,6 +52,12 @@ function wordsFor(
       icon: 'clock-alert',
       tone: 'warning',
       title: t('emergency.prompt.haveYouArrived'),
+    };
+  if (emergency.handlerId === memberId)
+    return {
+      icon: 'account-check',
+      tone: 'neutral',
+      title: t('emergency.headline.yours'),
     };
   const name =
     emergency.callOuts.find(({ id }) => id === key)?.answeredByName ??
@@ -82,7 +89,7 @@ export function NewsScreen({
   const place = useSite(emergency?.siteId ?? null)?.aedPlace;
   const answer = useAnswer(news.emergencyId, onDismiss);
   const { siteName, note, drill } = emergency ?? { ...news.last, note: '' };
-  const { icon, tone, title, detail } = wordsFor(news, emergency, t);
+  const { icon, tone, title, detail } = wordsFor(news, emergency, member.id, t);
   const color = useAppTheme().tones[tone].onSolid;
   const can = emergency && allowedActions(emergency, member);
   const jobs = JOB_KINDS.filter(kind => can?.[`job.${kind}`]);

@@ -62,7 +62,7 @@ export function LiveRescue({ emergency, waiting }: Props): ReactElement {
     >
       {emergency.visibility === 'ended' ? (
         <EmptyState
-          icon="flag-checkered"
+          icon="bell-off"
           title={t('emergency.headline.closed')}
           message={t('emergency.headline.private')}
         />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { StatusChip } from '@/components/emergency/StatusChip';
 import { IconAction } from '@/components/IconAction';
 import { Muted } from '@/components/Muted';
 import { SPACE, TARGET } from '@/constants/theme';
@@ -10,7 +9,7 @@ import type { RescueProps } from '../hooks/useRescue';
 
 export function Place({ rescue }: RescueProps): ReactElement {
   const { t } = useTranslation();
-  const { siteName, note, status } = rescue.emergency;
+  const { siteName, note } = rescue.emergency;
   return (
     <View style={styles.place}>
       <View style={styles.words}>
@@ -29,9 +28,6 @@ export function Place({ rescue }: RescueProps): ReactElement {
           onPress={() => rescue.start('correctNote')}
         />
       )}
-      <View>
-        <StatusChip status={status} />
-      </View>
     </View>
   );
 }
@@ -44,5 +40,5 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
   },
   words: { flex: 1 },
-  note: { fontWeight: '700' },
+  note: { letterSpacing: 0, fontWeight: '700' },
 });

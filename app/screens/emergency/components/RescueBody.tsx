@@ -73,7 +73,7 @@ export function RescueBody({ rescue, waiting }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tight: { ...pageStyle(), paddingTop: SPACE.sm },
+  tight: { ...pageStyle(), paddingTop: SPACE.md },
   columns: {
     ...pageStyle({ wide: true }),
     flexDirection: 'row',

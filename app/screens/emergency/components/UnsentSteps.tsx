@@ -5,8 +5,16 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconAction } from '@/components/IconAction';
 import { isConnectionFailure } from '@/hooks/failure';
 import { useFailureText } from '@/hooks/useFailureText';
+import { useSettled } from '@/hooks/useSettled';
 import type { StepOutbox } from '../hooks/useStepOutbox';
 import { Line } from './Line';
+
+/** Shows only for a slow step, or the screen would jump with every quick one. */
+function Sending({ title }: { title: string }): ReactElement | null {
+  return useSettled() ? (
+    <Line icon="progress-upload" tone="neutral" title={title} />
+  ) : null;
+}
 
 export function UnsentSteps({ outbox }: { outbox: StepOutbox }): ReactElement {
   const { t } = useTranslation();
@@ -18,10 +26,8 @@ export function UnsentSteps({ outbox }: { outbox: StepOutbox }): ReactElement {
         const named = { step: t(`vocabulary.step.${step.type}`) };
         if (!failure)
           return (
-            <Line
+            <Sending
               key={step.requestId}
-              icon="progress-upload"
-              tone="neutral"
               title={t('emergency.step.sending', named)}
             />
           );

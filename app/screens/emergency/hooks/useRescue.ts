@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Emergency } from '@/contract/emergency';
@@ -29,6 +30,7 @@ export interface Rescue {
   /** Acts at once, or opens the form or question that the action needs. */
   start(action: RescueAction): void;
   isSending(action: RescueAction): boolean;
+  dialogTitle(words: string): string;
 }
 
 export interface RescueProps {
@@ -41,6 +43,7 @@ export function useRescue(emergency: Emergency): Rescue {
   const actions = useRescueActions(emergency.id);
   const outbox = useStepOutbox(emergency);
   const [dialog, show] = useState<RescueDialog | null>(null);
+  const focused = useIsFocused();
   const can = allowedActions(emergency, member);
   const choices = choicesFor(emergency, member.id, can, t);
 
@@ -54,6 +57,14 @@ export function useRescue(emergency: Emergency): Rescue {
     actions.mutate(action);
   }
 
+  function dialogTitle(words: string): string {
+    // A dialog outlasts the accepting of another alarm, so it says whose it is.
+    const title = focused
+      ? words
+      : `${words} · ${emergency.note || emergency.siteName}`;
+    return emergency.drill ? t('emergency.drillTitle', { title }) : title;
+  }
+
   return {
     emergency,
     memberId: member.id,
@@ -64,6 +75,7 @@ export function useRescue(emergency: Emergency): Rescue {
     dialog,
     show,
     start,
+    dialogTitle,
     isSending: action => actions.isPending && actions.variables === action,
   };
 }

@@ -13,7 +13,7 @@ import { stepsInOrder } from '../likely';
 const BLANK = { type: null as StepType | null, text: '', pupilInitials: '' };
 
 export function AddStepDialog({
-  rescue: { emergency, outbox, show },
+  rescue: { emergency, outbox, show, dialogTitle },
 }: RescueProps): ReactElement {
   const { t } = useTranslation();
   // A colleague's step must not reorder the chips under a thumb.
@@ -25,7 +25,7 @@ export function AddStepDialog({
   }));
   return (
     <FormDialog
-      title={t('emergency.step.title')}
+      title={dialogTitle(t('emergency.step.title'))}
       submitLabel={t('emergency.action.addStep')}
       schema={stepBody}
       initial={BLANK}

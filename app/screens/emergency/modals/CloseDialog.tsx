@@ -24,7 +24,7 @@ const OUTCOME_ICONS: Record<Outcome, IconName> = {
 };
 
 export function CloseDialog({
-  rescue: { emergency, can, outbox, show },
+  rescue: { emergency, can, outbox, show, dialogTitle },
 }: RescueProps): ReactElement {
   const { t } = useTranslation();
   const { member } = useMe();
@@ -47,7 +47,7 @@ export function CloseDialog({
 
   return (
     <FormDialog
-      title={t('emergency.close.title')}
+      title={dialogTitle(t('emergency.close.title'))}
       submitLabel={t('emergency.close.title')}
       schema={closeBody}
       initial={BLANK}

@@ -9,14 +9,14 @@ import type { RescueAction } from '@/contract/rescueRules';
 import type { RescueProps } from '../hooks/useRescue';
 
 export function MoreDialog({
-  rescue: { choices, show, start },
+  rescue: { choices, show, start, dialogTitle },
   actions,
 }: RescueProps & { actions: RescueAction[] }): ReactElement {
   const { t } = useTranslation();
   const close = (): void => show(null);
   return (
     <Dialog
-      title={t('emergency.action.more')}
+      title={dialogTitle(t('emergency.action.more'))}
       onClose={close}
       actions={
         <Button mode="text" onPress={close}>

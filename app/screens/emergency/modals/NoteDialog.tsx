@@ -9,14 +9,14 @@ import { useEmergencyCommand } from '@/hooks/useEmergencyCommand';
 import type { RescueProps } from '../hooks/useRescue';
 
 export function NoteDialog({
-  rescue: { emergency, show },
+  rescue: { emergency, show, dialogTitle },
 }: RescueProps): ReactElement {
   const { t } = useTranslation();
   const { id, note, siteId } = emergency;
   const command = useEmergencyCommand('PATCH /emergencies/:id');
   return (
     <FormDialog
-      title={t('emergency.note.correct')}
+      title={dialogTitle(t('emergency.note.correct'))}
       schema={noteBody}
       initial={{ note }}
       onSubmit={body => command.mutateAsync({ params: { id }, body })}

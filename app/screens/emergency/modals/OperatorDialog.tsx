@@ -8,7 +8,7 @@ import type { RescueProps } from '../hooks/useRescue';
 
 /** Opens with the dialer, so it is what the caller finds on their return. */
 export function OperatorDialog({
-  rescue: { emergency, can, show, start },
+  rescue: { emergency, can, show, start, dialogTitle },
 }: RescueProps): ReactElement {
   const { t } = useTranslation();
   const close = (): void => show(null);
@@ -20,7 +20,7 @@ export function OperatorDialog({
 
   return (
     <Dialog
-      title={t('emergency.call112.card')}
+      title={dialogTitle(t('emergency.call112.card'))}
       onClose={close}
       actions={
         <Button mode="text" onPress={close}>

@@ -27,7 +27,7 @@ export function RescueDialog({ rescue }: RescueProps): ReactElement | null {
     case 'confirm':
       return (
         <ConfirmDialog
-          title={dialog.choice.label}
+          title={rescue.dialogTitle(dialog.choice.label)}
           message={dialog.choice.effect}
           confirmLabel={t('emergency.action.confirm')}
           cancelLabel={t('emergency.action.back')}

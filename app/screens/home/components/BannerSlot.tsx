@@ -14,7 +14,9 @@ export function BannerSlot({ banners }: { banners: Banner[] }): ReactElement {
   const [listing, setListing] = useState(false);
   const [first, ...rest] = banners;
   const close = (): void => setListing(false);
-  useAnnouncement(first?.onPress ? first.title : '');
+  useAnnouncement(
+    first?.onPress ? `${first.title}. ${first.detail ?? ''}` : ''
+  );
 
   function closing({ onPress, ...banner }: Banner): Banner {
     if (!onPress) return banner;

@@ -24,7 +24,7 @@ export function HoldButton({
   const { t } = useTranslation();
   const { colors, tones } = useAppTheme();
   const [asking, setAsking] = useState(false);
-  const { phase, progress, handlers, keys } = useHold(send, () =>
+  const { phase, progress, handlers, browserProps } = useHold(send, () =>
     setAsking(!!level && !sending)
   );
   const [backgroundColor, color] = level
@@ -46,7 +46,7 @@ export function HoldButton({
         aria-busy={sending}
         disabled={!level}
         {...handlers}
-        {...keys}
+        {...browserProps}
         style={[styles.button, NO_PANNING, { backgroundColor }]}
       >
         <Animated.View

@@ -6,8 +6,10 @@ import { RoundIcon } from '@/components/RoundIcon';
 import { Touchable } from '@/components/Touchable';
 import { LEVEL_ICONS, RADIUS, SPACE, useAppTheme } from '@/constants/theme';
 import { LEVELS, type Level } from '@/contract/vocabulary';
+import { useRoom } from '../hooks/useRoom';
 
-const ROOMY_HEIGHT = 760;
+/** Past this, a level's name no longer fits in half a phone's width. */
+const LARGE_TEXT = 1.5;
 
 interface Props {
   chosen: Level | null;
@@ -21,7 +23,7 @@ function LevelTile({
 }: Props & { level: Level }): ReactElement {
   const { t } = useTranslation();
   const tone = useAppTheme().tones[level];
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const room = useRoom();
   const checked = level === chosen;
   const [backgroundColor, color] = checked
     ? [tone.solid, tone.onSolid]
@@ -33,11 +35,11 @@ function LevelTile({
       onPress={() => onPick(level)}
       style={[
         styles.tile,
-        roomy && styles.roomy,
+        styles[room],
         { backgroundColor, borderColor: tone.text },
       ]}
     >
-      {roomy ? (
+      {room === 'ample' ? (
         <RoundIcon icon={LEVEL_ICONS[level]} tone={level} solid={!checked} />
       ) : (
         <Icon
@@ -50,9 +52,11 @@ function LevelTile({
         <Text variant="titleMedium" style={[styles.name, { color }]}>
           {t(`vocabulary.level.${level}`)}
         </Text>
-        <Text variant="bodySmall" style={[styles.alerts, { color }]}>
-          {t(`home.alerts.${level}`)}
-        </Text>
+        {room !== 'tight' && (
+          <Text variant="bodySmall" style={[styles.alerts, { color }]}>
+            {t(`home.alerts.${level}`)}
+          </Text>
+        )}
       </View>
       {checked && (
         <View style={styles.check}>
@@ -65,9 +69,13 @@ function LevelTile({
 
 export function LevelGrid(props: Props): ReactElement {
   const { t } = useTranslation();
+  const rows =
+    useWindowDimensions().fontScale > LARGE_TEXT
+      ? LEVELS.map(level => [level])
+      : [LEVELS.slice(0, 2), LEVELS.slice(2)];
   return (
     <View role="radiogroup" aria-label={t('home.levels')} style={styles.grid}>
-      {[LEVELS.slice(0, 2), LEVELS.slice(2)].map(row => (
+      {rows.map(row => (
         <View key={row.join()} style={styles.row}>
           {row.map(level => (
             <LevelTile key={level} level={level} {...props} />
@@ -83,14 +91,15 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
   tile: {
     flex: 1,
-    minHeight: 82,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS,
     borderWidth: 1,
   },
-  roomy: { minHeight: 120, gap: SPACE.sm },
+  tight: { minHeight: 66 },
+  usual: { minHeight: 82 },
+  ample: { minHeight: 120, gap: SPACE.sm },
   words: { alignSelf: 'stretch' },
   name: {
     lineHeight: 18,

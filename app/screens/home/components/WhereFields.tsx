@@ -6,6 +6,8 @@ import { Select } from '@/components/Select';
 import { TextField } from '@/components/TextField';
 import { SPACE } from '@/constants/theme';
 import { LIMITS } from '@/contract/limits';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useRoom } from '../hooks/useRoom';
 import type { SosDraft } from '../hooks/useSosDraft';
 
 export function WhereFields({
@@ -14,9 +16,11 @@ export function WhereFields({
   draft: SosDraft;
 }): ReactElement {
   const { t } = useTranslation();
+  const wide = useIsWide();
+  const stacked = useRoom() === 'ample' && !wide;
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.fields, !stacked && styles.row]}>
         <Select
           label={t('home.site')}
           options={sites.map(({ id, name }) => ({
@@ -27,7 +31,7 @@ export function WhereFields({
           value={siteId}
           onChange={choose}
           error={shiftSite && t('home.shiftElsewhere')}
-          style={styles.field}
+          style={!stacked && styles.half}
         />
         <TextField
           label={t('home.note')}
@@ -37,7 +41,7 @@ export function WhereFields({
           returnKeyType="done"
           value={note}
           onChange={setNote}
-          style={styles.field}
+          style={!stacked && styles.half}
         />
       </View>
       <PlaceNames siteId={siteId} note={note} onChange={setNote} />
@@ -46,6 +50,7 @@ export function WhereFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  field: { flex: 1 },
+  fields: { gap: SPACE.sm },
+  row: { flexDirection: 'row' },
+  half: { flex: 1 },
 });

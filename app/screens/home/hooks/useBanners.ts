@@ -60,6 +60,19 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
     };
   }
 
+  /** Those who have left the live screen must still learn that help is not coming. */
+  function aboutMine(emergency: Emergency): Banner {
+    const banner = about(emergency);
+    const [notice] = emergency.notices;
+    if (!notice) return banner;
+    const context = emergency.drill ? 'drill' : undefined;
+    return {
+      ...banner,
+      solid: true,
+      detail: t(`emergency.notice.${notice}`, { context }),
+    };
+  }
+
   const newestFirst = emergencies
     .filter(({ id }) => id !== wentOut?.id)
     .reverse()
@@ -82,7 +95,7 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
       detail: t('home.banner.wentOutDetail'),
       onPress: () => follow(wentOut),
     },
-    ...mine.map(about),
+    ...mine.map(aboutMine),
     !notificationsAllowed && {
       key: 'noAlarms',
       icon: 'bell-off',

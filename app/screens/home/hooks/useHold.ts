@@ -19,8 +19,7 @@ interface Hold {
   phase: 'idle' | 'holding' | 'releasedEarly';
   progress: Animated.Value;
   handlers: PressableProps;
-  /** For browsers. */
-  keys: object;
+  browserProps: object;
 }
 
 /** Those who cannot hold activate the button once, which calls `onActivate`. */
@@ -28,7 +27,8 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
   const device = useDevice();
   const [phase, setPhase] = useState<Hold['phase']>('idle');
   const [progress] = useState(() => new Animated.Value(0));
-  const pressedAt = useRef<number | null>(null);
+  const startedAt = useRef(0);
+  const touched = useRef(false);
 
   const finish = useEffectEvent(() => {
     setPhase('idle');
@@ -39,10 +39,11 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
     if (phase !== 'holding') return;
     device.haptic('tick');
     const ticks = setInterval(() => device.haptic('tick'), TICK_EVERY);
-    const end = setTimeout(() => finish(), TIMING.hold);
+    const left = startedAt.current + TIMING.hold - performance.now();
+    const end = setTimeout(() => finish(), left);
     Animated.timing(progress, {
       toValue: 1,
-      duration: TIMING.hold,
+      duration: left,
       easing: Easing.linear,
       useNativeDriver: false,
     }).start();
@@ -52,6 +53,11 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
       progress.setValue(0);
     };
   }, [phase, device, progress]);
+
+  function begin(): void {
+    startedAt.current = performance.now();
+    setPhase('holding');
+  }
 
   function release(): void {
     setPhase(now => (now === 'holding' ? 'releasedEarly' : now));
@@ -66,15 +72,15 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
     pressRetentionOffset: DRIFT,
     onPressIn({ nativeEvent }) {
       if ('key' in nativeEvent) return;
-      pressedAt.current = Date.now();
-      setPhase('holding');
+      touched.current = true;
+      begin();
     },
     onPressOut: release,
     onBlur: release,
     onPress() {
-      const since = pressedAt.current;
-      pressedAt.current = null;
-      if (since === null || Date.now() - since < INSTANT_MS) activate();
+      const instant = performance.now() - startedAt.current < INSTANT_MS;
+      if (instant || !touched.current) activate();
+      touched.current = false;
     },
     // Without this, a phone's browser ends a long touch with its own menu.
     onLongPress: () => {},
@@ -88,11 +94,16 @@ export function useHold(onHeld: () => void, onActivate: () => void): Hold {
     if (!HOLD_KEYS.includes(event.key)) return;
     // A held Enter would otherwise click over and over.
     event.preventDefault();
-    if (!event.repeat) setPhase('holding');
+    if (!event.repeat) begin();
   };
   const onKeyUp: KeyHandler = ({ key }) => {
     if (HOLD_KEYS.includes(key) && phase === 'holding') activate();
   };
 
-  return { phase, progress, handlers, keys: { onKeyDown, onKeyUp } };
+  return {
+    phase,
+    progress,
+    handlers,
+    browserProps: { delayPressIn: 0, onKeyDown, onKeyUp },
+  };
 }

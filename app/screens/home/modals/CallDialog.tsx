@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Call112Button } from '@/components/emergency/Call112Button';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 /** Says what became of the SOS, so that a call never passes for an alarm. */
-function SosState({ draft, reason }: Props): ReactElement {
+function SosState({ draft, reason }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { wentOut, level, follow } = draft;
   if (wentOut) {
@@ -39,26 +40,29 @@ function SosState({ draft, reason }: Props): ReactElement {
       </>
     );
   }
-  return (
-    <>
-      {level && <Notice tone="warning">{t('home.call.notSentYet')}</Notice>}
-      {level && <HoldButton draft={draft} />}
-    </>
-  );
+  return level && <Notice tone="warning">{t('home.call.notSentYet')}</Notice>;
 }
 
 export function CallDialog({ draft, reason }: Props): ReactElement {
   const { t } = useTranslation();
   const failed = reason.failed && !draft.wentOut;
+  const unsent = draft.level && !reason.failed && !draft.wentOut;
   const close = (): void => draft.showCard(null);
   return (
     <Dialog
       title={t(failed ? 'home.call.offline' : 'emergency.call112.card')}
       onClose={close}
       actions={
-        <Button mode="text" onPress={close}>
-          {t('emergency.action.back')}
-        </Button>
+        <>
+          {unsent && (
+            <View style={styles.hold}>
+              <HoldButton draft={draft} />
+            </View>
+          )}
+          <Button mode="text" onPress={close}>
+            {t('emergency.action.back')}
+          </Button>
+        </>
       }
     >
       <SosState draft={draft} reason={reason} />
@@ -67,3 +71,5 @@ export function CallDialog({ draft, reason }: Props): ReactElement {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ hold: { width: '100%' } });
