@@ -118,8 +118,8 @@ export async function* walkEntries(
 ): AsyncGenerator<Entry[]> {
   let chunk: Entry[] = [];
   do {
+    await nextTurn();
     chunk = readEntries(db, search, CHUNK_SIZE, chunk.at(-1));
     yield chunk;
-    await nextTurn();
   } while (chunk.length === CHUNK_SIZE);
 }

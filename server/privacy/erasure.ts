@@ -39,6 +39,7 @@ async function* expired(
   ]) {
     let chunk: Expired[] = [];
     do {
+      await nextTurn();
       const { createdAt = 0, seq = 0 } = chunk.at(-1) ?? {};
       chunk = db.all(
         `SELECT id, createdAt, seq, ${HOLDS_TEXT} AS holdsText FROM emergencies
@@ -50,7 +51,6 @@ async function* expired(
         seq
       );
       if (chunk.length) yield chunk;
-      await nextTurn();
     } while (chunk.length === CHUNK_SIZE);
   }
 }
