@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -31,6 +31,7 @@ export function AppBar({
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
+  const lines = Math.round(useWindowDimensions().fontScale);
   const color = tone ? tones[tone].onSolid : colors.onSurface;
   const backgroundColor = tone ? tones[tone].solid : colors.surface;
   return (
@@ -60,7 +61,7 @@ export function AppBar({
           <Heading
             level={1}
             variant="titleLarge"
-            numberOfLines={1}
+            numberOfLines={lines}
             style={[styles.title, { color }]}
           >
             {title}
@@ -68,7 +69,7 @@ export function AppBar({
           {subtitle ? (
             <Text
               variant="bodySmall"
-              numberOfLines={1}
+              numberOfLines={lines}
               style={{ color: tone ? color : colors.onSurfaceVariant }}
             >
               {subtitle}

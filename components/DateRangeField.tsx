@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import type { FieldProps } from './FieldFrame';
-import { Muted } from './Muted';
+import { isAcceptable, type DayRange } from './pickers/days';
 import { LazyPicker } from './pickers/LazyPicker';
-import type { DayRange } from './pickers/Picker';
 import { PickerField } from './pickers/PickerField';
 
-/** Both days are included; picking one day alone means just that day. */
+/** Both days are included; giving one day alone means just that day. */
 export function DateRangeField({
   onChange,
   ...field
@@ -17,20 +16,24 @@ export function DateRangeField({
   const days = [...new Set([field.value.from, field.value.to])].filter(
     day => day !== null
   );
+
+  function check({ from, to }: DayRange): string | undefined {
+    if (!isAcceptable(from) || !isAcceptable(to)) return t('common.notADay');
+    return isAcceptable(to, from) ? undefined : t('common.range.backwards');
+  }
+
   return (
     <PickerField
       {...field}
       icon="calendar-range"
       text={days.map(format.calendarDate).join(' – ')}
-      onChange={({ from, to }) => onChange({ from, to: to ?? from })}
+      check={check}
+      onChange={({ from, to }) =>
+        onChange({ from: from ?? to, to: to ?? from })
+      }
       onClear={() => onChange({ from: null, to: null })}
     >
-      {draft => (
-        <>
-          <Muted>{t('common.rangeHint')}</Muted>
-          <LazyPicker kind="range" {...draft} />
-        </>
-      )}
+      {draft => <LazyPicker kind="range" {...draft} />}
     </PickerField>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import { SPACE, useAppTheme } from '@/constants/theme';
@@ -30,6 +30,7 @@ export function FieldButton({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const clear = text ? onClear : undefined;
   return (
     <FieldFrame {...{ error, hint, style }}>
@@ -57,7 +58,10 @@ export function FieldButton({
           <View style={styles.text}>
             <Muted variant={text ? 'bodySmall' : 'bodyLarge'}>{label}</Muted>
             {text ? (
-              <Text variant="bodyLarge" numberOfLines={2}>
+              <Text
+                variant="bodyLarge"
+                numberOfLines={fontScale > 1 ? undefined : 2}
+              >
                 {text}
               </Text>
             ) : null}

@@ -6,7 +6,6 @@ import { chromiumOptions } from './chromium';
 import { seedDemoSchool } from './demo/seedDemoSchool';
 import { startMetro } from './metro';
 import { proxyToMetro } from './metroProxy';
-import { createMovableClock } from './movableClock';
 import { drawOverview } from './pictures/overview';
 import { photographRescue } from './pictures/rescue';
 import { startDevServer } from './startDevServer';
@@ -15,13 +14,17 @@ const IMAGES = join(__dirname, '..', 'docs', 'images');
 
 // The demo school takes this zone, and so the pictures show a school morning.
 process.env.TZ = 'Europe/Rome';
-const MORNING = '2027-03-10T09:40:00Z';
+
+function tomorrowMorning(): number {
+  const day = new Date();
+  day.setDate(day.getDate() + 1);
+  return day.setHours(10, 40, 0);
+}
 
 async function remakeScreenshots(): Promise<void> {
   const folder = mkdtempSync(join(tmpdir(), 'aidbell-screenshots-'));
   const server = await startDevServer({
     databasePath: join(folder, 'aidbell.sqlite'),
-    clock: createMovableClock({ start: MORNING }),
   });
   const browser = await chromium.launch(chromiumOptions());
   try {
@@ -30,6 +33,7 @@ async function remakeScreenshots(): Promise<void> {
       process.env.METRO_URL ?? (await startMetro({ lan: false }))
     );
     await seedDemoSchool(server);
+    server.clock.set(tomorrowMorning());
     await photographRescue(browser, server, IMAGES);
     await drawOverview(browser, IMAGES);
   } finally {

@@ -23,20 +23,19 @@ export function Clock({
     onPrimary: theme.colors.onSurface,
   };
 
-  // The picker has no way to name its two inputs for a screen reader.
-  function nameInputs(clock: unknown): void {
+  // The picker's two inputs have no name, and lose their selection on focus.
+  function mendInputs(clock: unknown): void {
     if (Platform.OS !== 'web' || !(clock instanceof HTMLElement)) return;
     const names = [t('common.hours'), t('common.minutes')];
-    clock
-      .querySelectorAll('input')
-      .forEach((input, index) =>
-        input.setAttribute('aria-label', names[index])
-      );
+    clock.querySelectorAll('input').forEach((input, index) => {
+      input.ariaLabel = names[index];
+      input.onkeyup = ({ key }) => key === 'Tab' && input.select();
+    });
   }
 
   return (
     <ThemeProvider theme={{ ...theme, colors }}>
-      <View ref={nameInputs} style={styles.clock}>
+      <View ref={mendInputs} style={styles.clock}>
         <TimePicker
           locale={locale}
           use24HourClock

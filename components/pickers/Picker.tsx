@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Calendar,
   enGB,
@@ -9,46 +10,68 @@ import {
 import { SPACE } from '@/constants/theme';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useLanguage } from '@/hooks/useLanguage';
-import { LOCALES, pad } from '@/locales/format';
+import { LOCALES } from '@/locales/format';
+import { FieldFrame } from '../FieldFrame';
 import { Clock } from './Clock';
+import { DayInput } from './DayInput';
+import { toDate, toDay, type Day, type DayRange } from './days';
 
 registerTranslation(LOCALES.en, enGB);
 registerTranslation(LOCALES.it, it);
-
-/** A calendar day such as 2027-07-02. */
-type Day = string | null;
-
-export interface DayRange {
-  from: Day;
-  to: Day;
-}
 
 type Props =
   | ({ kind: 'day'; min?: string } & FieldBinding<Day>)
   | ({ kind: 'range' } & FieldBinding<DayRange>)
   | ({ kind: 'time' } & FieldBinding<string>);
 
-// The calendar works in the device's zone, so days go in and out as local noon.
-function toDate(day: Day | undefined): Date | undefined {
-  return day ? new Date(`${day}T12:00:00`) : undefined;
-}
-
-function toDay(date: Date | undefined): Day {
-  return date
-    ? [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-        .map(pad)
-        .join('-')
-    : null;
+/** The calendar's months never end, so Tab stops only where it scrolls. */
+function skipDaysOnTab(calendar: unknown): (() => void) | undefined {
+  if (Platform.OS !== 'web' || !(calendar instanceof HTMLElement))
+    return undefined;
+  const skip = (): void => {
+    for (const part of calendar.querySelectorAll<HTMLElement>('*')) {
+      const scrolls =
+        part.tagName === 'DIV' && getComputedStyle(part).overflowY === 'auto';
+      if (scrolls) part.tabIndex = 0;
+      else if (part.tabIndex === 0) part.tabIndex = -1;
+    }
+  };
+  const observer = new MutationObserver(skip);
+  observer.observe(calendar, { childList: true, subtree: true });
+  skip();
+  return () => observer.disconnect();
 }
 
 export default function Picker(props: Props): ReactElement {
+  const { t } = useTranslation();
   const locale = LOCALES[useLanguage()];
-  if (props.kind === 'time') return <Clock locale={locale} {...props} />;
+  const { error, onSubmit } = props;
 
-  return (
-    <View style={styles.calendar}>
-      {props.kind === 'day' ? (
+  const layOut = (inputs: ReactNode, calendar: ReactNode): ReactElement => (
+    <View style={styles.picker}>
+      <FieldFrame error={error}>
+        <View style={styles.inputs}>{inputs}</View>
+      </FieldFrame>
+      <View ref={skipDaysOnTab} style={styles.calendar}>
+        {calendar}
+      </View>
+    </View>
+  );
+
+  switch (props.kind) {
+    case 'time':
+      return <Clock locale={locale} {...props} />;
+    case 'day':
+      return layOut(
+        <DayInput
+          label={t('common.date')}
+          value={props.value}
+          onChange={props.onChange}
+          onSubmit={onSubmit}
+        />,
         <Calendar
+          // It turns to the month that was typed.
+          key={toDay(toDate(props.value))?.slice(0, 7)}
           locale={locale}
           startWeekOnMonday
           mode="single"
@@ -56,7 +79,18 @@ export default function Picker(props: Props): ReactElement {
           validRange={{ startDate: toDate(props.min) }}
           onChange={({ date }) => props.onChange(toDay(date))}
         />
-      ) : (
+      );
+    case 'range':
+      return layOut(
+        (['from', 'to'] as const).map(end => (
+          <DayInput
+            key={end}
+            label={t(`common.range.${end}`)}
+            value={props.value[end]}
+            onChange={day => props.onChange({ ...props.value, [end]: day })}
+            onSubmit={onSubmit}
+          />
+        )),
         <Calendar
           locale={locale}
           startWeekOnMonday
@@ -67,11 +101,17 @@ export default function Picker(props: Props): ReactElement {
             props.onChange({ from: toDay(startDate), to: toDay(endDate) })
           }
         />
-      )}
-    </View>
-  );
+      );
+  }
 }
 
 const styles = StyleSheet.create({
-  calendar: { flexBasis: 400, flexShrink: 1, marginHorizontal: -SPACE.lg },
+  picker: { flexShrink: 1 },
+  inputs: { flexDirection: 'row', gap: SPACE.sm },
+  calendar: {
+    height: 428,
+    marginTop: SPACE.xs,
+    flexShrink: 1,
+    marginHorizontal: -SPACE.lg,
+  },
 });

@@ -13,6 +13,8 @@ import { FieldButton } from '../FieldButton';
 type Props<Value> = FieldBinding<Value> &
   Omit<ComponentProps<typeof FieldButton>, 'onPress'> & {
     scroll?: boolean;
+    /** Says what is wrong with a draft, if anything. */
+    check?: (draft: Value) => string | undefined;
     children: (draft: FieldBinding<Value>) => ReactNode;
   };
 
@@ -21,12 +23,22 @@ export function PickerField<Value>({
   value,
   onChange,
   scroll = false,
+  check,
   children,
   ...field
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState<{ value: Value }>();
+  const [draft, setDraft] = useState<{ value: Value; error?: string }>();
   const close = (): void => setDraft(undefined);
+
+  function keep(): void {
+    if (!draft) return;
+    const error = check?.(draft.value);
+    if (error) return setDraft({ ...draft, error });
+    onChange(draft.value);
+    close();
+  }
+
   return (
     <>
       <FieldButton {...field} onPress={() => setDraft({ value })} />
@@ -41,18 +53,15 @@ export function PickerField<Value>({
               <Button mode="text" onPress={close}>
                 {t('common.cancel')}
               </Button>
-              <Button
-                onPress={() => {
-                  onChange(draft.value);
-                  close();
-                }}
-              >
-                {t('common.done')}
-              </Button>
+              <Button onPress={keep}>{t('common.done')}</Button>
             </>
           }
         >
-          {children({ ...draft, onChange: next => setDraft({ value: next }) })}
+          {children({
+            ...draft,
+            onChange: next => setDraft({ value: next }),
+            onSubmit: keep,
+          })}
         </Dialog>
       )}
     </>

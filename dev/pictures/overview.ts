@@ -10,8 +10,8 @@ const CAPTIONS = {
 
 const STYLE = `
   body { margin: 0; height: 100vh; display: flex; gap: 40px; justify-content: center;
-    align-items: center; font: 700 22px system-ui, Roboto, sans-serif;
-    background: linear-gradient(173deg, #D32F2F 50%, #F2F7FA 50.1%); }
+    align-items: center; font: 700 23px Roboto, system-ui, sans-serif;
+    background: linear-gradient(173deg, #9A1515 50%, #F2F7FA 50.1%); }
   figure { margin: 0; color: white; text-align: center; }
   img { display: block; width: 330px; margin-top: 20px; border: 8px solid #16202A;
     border-radius: 28px; box-shadow: 0 12px 32px #0004; }`;

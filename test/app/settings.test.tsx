@@ -48,6 +48,24 @@ test('do-not-disturb shows only once the server has confirmed it', async () => {
   expect(quiet()).toBeChecked();
 });
 
+test('the end of do-not-disturb can be typed, but not in the past', async () => {
+  const me = aMe({ doNotDisturb: true });
+  const { server } = await openSettings({ me, replies: { 'PATCH /me': me } });
+  await press('Set an end');
+  await press('Until a date', 'radio');
+  await press('Back on: 11 Mar 2027');
+  fireEvent.changeText(screen.getByLabelText('Date'), '10032027');
+  await press('Done');
+  expect(screen.getByText('Choose 11 Mar 2027 or later')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Date'), '01042027');
+  await press('Done');
+  await press('Save');
+  expect(server.calls('PATCH /me')).toMatchObject([
+    { body: { doNotDisturb: true, doNotDisturbUntil: '2027-04-01' } },
+  ]);
+});
+
 test('an administrator’s switch says that they remain the last resort', async () => {
   await openSettings({ me: aMe({ isAdmin: true }) });
   expect(quiet()).toHaveTextContent(/except as an administrator/);
