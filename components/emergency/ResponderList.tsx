@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ROLE_ICONS, SPACE } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
-import { Button } from '../Button';
 import { Muted } from '../Muted';
 import { RoundIcon } from '../RoundIcon';
 import { Tag } from '../Tag';
 import { respondersOf, STATE_LOOKS } from './responders';
+import { ShowMore } from './ShowMore';
 
 const SHOWN_AT_FIRST = 12;
-const SHOWN_PER_TAP = 60;
 
 /** Everyone who was alerted, those who are coming first. */
 export function ResponderList({
@@ -60,11 +59,7 @@ export function ResponderList({
           );
         })}
       </View>
-      {shown.length < people.length && (
-        <Button mode="text" onPress={() => setLimit(limit + SHOWN_PER_TAP)}>
-          {t('emergency.responders.showMore', { left: people.length - limit })}
-        </Button>
-      )}
+      <ShowMore total={people.length} limit={limit} onLimit={setLimit} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,7 +7,10 @@ import type { Emergency } from '@/contract/emergency';
 import { useFormat } from '@/hooks/useFormat';
 import { Muted } from '../Muted';
 import { RoundIcon } from '../RoundIcon';
+import { ShowMore } from './ShowMore';
 import { timelineEntries } from './timelineEntries';
+
+const NEWEST_AT_FIRST = 25;
 
 export function Timeline({
   emergency,
@@ -17,34 +20,39 @@ export function Timeline({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const format = useFormat();
-  const entries = timelineEntries(emergency, t);
+  const [limit, setLimit] = useState(NEWEST_AT_FIRST);
+  const all = timelineEntries(emergency, t);
+  const entries = all.slice(-limit);
   return (
-    <View role="list" aria-label={t('emergency.timeline.title')}>
-      {entries.map(({ id, at, title, who, detail, icon, tone }, index) => {
-        const continues = index < entries.length - 1;
-        return (
-          <View key={id} role="listitem" style={styles.entry}>
-            <View style={styles.rail}>
-              <RoundIcon icon={icon} tone={tone} size={32} />
-              {continues && (
-                <View
-                  style={[
-                    styles.line,
-                    { backgroundColor: colors.outlineVariant },
-                  ]}
-                />
-              )}
+    <>
+      <ShowMore total={all.length} limit={limit} onLimit={setLimit} />
+      <View role="list" aria-label={t('emergency.timeline.title')}>
+        {entries.map(({ id, at, title, who, detail, icon, tone }, index) => {
+          const continues = index < entries.length - 1;
+          return (
+            <View key={id} role="listitem" style={styles.entry}>
+              <View style={styles.rail}>
+                <RoundIcon icon={icon} tone={tone} size={32} />
+                {continues && (
+                  <View
+                    style={[
+                      styles.line,
+                      { backgroundColor: colors.outlineVariant },
+                    ]}
+                  />
+                )}
+              </View>
+              <View style={[styles.words, continues && styles.spaced]}>
+                <Text variant="titleSmall">{title}</Text>
+                {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
+                {who ? <Muted variant="bodySmall">{who}</Muted> : null}
+              </View>
+              <Muted style={styles.time}>{format.time(at)}</Muted>
             </View>
-            <View style={[styles.words, continues && styles.spaced]}>
-              <Text variant="titleSmall">{title}</Text>
-              {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
-              {who ? <Muted variant="bodySmall">{who}</Muted> : null}
-            </View>
-            <Muted style={styles.time}>{format.time(at)}</Muted>
-          </View>
-        );
-      })}
-    </View>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -19,6 +19,8 @@ export const STATE_LOOKS: Record<AlertState, { icon: IconName; tone: Tone }> = {
   declined: { icon: 'close-circle', tone: 'warning' },
 };
 
+const byName = new Intl.Collator().compare;
+
 /** One alert for each person: a yes that still stands, or else their latest. */
 export function respondersOf({
   alerts,
@@ -38,6 +40,6 @@ export function respondersOf({
   const rank = ({ memberId, state }: Alert): number =>
     memberId === handlerId ? -1 : STATE_ORDER.indexOf(state);
   return [...people.values()].sort(
-    (a, b) => rank(a) - rank(b) || a.memberName.localeCompare(b.memberName)
+    (a, b) => rank(a) - rank(b) || byName(a.memberName, b.memberName)
   );
 }

@@ -1,6 +1,7 @@
 export default {
   title: 'Emergency',
   coordinatorTitle: 'School emergency',
+  showMore: 'Show more ({{left}} left)',
   drillTitle: 'DRILL · {{title}}',
   drillExplained: 'DRILL · Nobody is in danger',
   noNames: 'Do not write names or anything else that identifies a person.',
@@ -126,7 +127,6 @@ export default {
     rollCall: 'Roll call',
     nobody: 'Nobody was alerted.',
     inCharge: 'In charge',
-    showMore: 'Show more ({{left}} left)',
     count: '{{state}}: {{total}}',
   },
   timeline: {

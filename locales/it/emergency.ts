@@ -1,6 +1,7 @@
 export default {
   title: 'Emergenza',
   coordinatorTitle: 'Emergenza a scuola',
+  showMore: 'Mostra altri ({{left}})',
   drillTitle: 'ESERCITAZIONE · {{title}}',
   drillExplained: 'ESERCITAZIONE · È una prova',
   noNames: 'Non scrivere nomi né altro che identifichi una persona.',
@@ -128,7 +129,6 @@ export default {
     rollCall: 'Appello',
     nobody: 'Nessuno è stato avvisato.',
     inCharge: 'Responsabile',
-    showMore: 'Mostra altri ({{left}})',
     count: '{{state}}: {{total}}',
   },
   timeline: {

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as rules from '@/contract/rescueRules';
 import { anEmergency, MY_ID, NOW, uuid } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
-import { announce, button, hasButton, press } from './support/rescue';
+import { announce, button, press } from './support/rescue';
 import { unreachable } from './support/scriptedServer';
 
 const STEPS = 'POST /emergencies/:id/steps';

@@ -109,7 +109,7 @@ test('after a lost reply, Home says that the alarm did go out', async () => {
 
   await announce(server, mine({ requestId: body.requestId }));
 
-  expect(button(/The alarm did go out/)).toBeOnTheScreen();
+  expect(screen.getByText('The alarm did go out')).toBeOnTheScreen();
   expect(screen.queryByText('No connection – call 112 now')).toBeNull();
   await press('Open the emergency');
   expect(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes/types';
 import { Call112Button } from '@/components/emergency/Call112Button';
@@ -8,11 +8,14 @@ import { Screen } from '@/components/Screen';
 import { useEmergency } from '@/hooks/useEmergency';
 import { LiveRescue } from './components/LiveRescue';
 
-export default function EmergencyScreen({
-  route,
-}: ScreenProps<'Emergency'>): ReactElement {
+interface Props {
+  view: ReturnType<typeof useEmergency>;
+}
+
+const Content = memo(function Content({
+  view: { emergency, complete, failure, retry },
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { emergency, complete, failure, retry } = useEmergency(route.params.id);
   const waiting = failure ? (
     <ErrorState error={failure} onRetry={retry} />
   ) : (
@@ -33,4 +36,12 @@ export default function EmergencyScreen({
       {waiting}
     </Screen>
   );
+});
+
+export default function EmergencyScreen({
+  route,
+}: ScreenProps<'Emergency'>): ReactElement {
+  // When hundreds answer at once, the screen skips to the newest state.
+  const view = useDeferredValue(useEmergency(route.params.id));
+  return <Content view={view} />;
 }

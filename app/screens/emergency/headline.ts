@@ -62,6 +62,7 @@ function whoHelps(
       replaced && t('emergency.headline.takenFromYou'),
       !mine &&
         !!requesterId &&
+        !emergency.arrivalOverdue &&
         t(`emergency.headline.${there ? 'arrived' : 'onTheWay'}`),
       others.length < coming.length && t('emergency.headline.youAreComing'),
       others.length > 0 &&

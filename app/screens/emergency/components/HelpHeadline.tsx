@@ -14,12 +14,17 @@ export function HelpHeadline({ rescue }: RescueProps): ReactElement {
     rescue.memberId,
     t
   );
-  const { solid, onSolid, soft, onSoft } = useAppTheme().tones[tone];
-  const [backgroundColor, color] =
-    tone === 'danger' ? [solid, onSolid] : [soft, onSoft];
+  const {
+    soft: backgroundColor,
+    onSoft: color,
+    text: borderColor,
+  } = useAppTheme().tones[tone];
   useAnnouncement([title, ...details].join('. '));
   return (
-    <View role="status" style={[styles.headline, { backgroundColor }]}>
+    <View
+      role="status"
+      style={[styles.headline, { backgroundColor, borderColor }]}
+    >
       <Icon source={icon} size={32} color={color} />
       <View style={styles.words}>
         <Text variant="titleLarge" style={[styles.title, { color }]}>
@@ -44,6 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS,
+    borderWidth: 2,
   },
   words: { flex: 1 },
   title: { fontSize: 19, lineHeight: 24, fontWeight: '700' },

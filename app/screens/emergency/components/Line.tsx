@@ -35,7 +35,8 @@ export function Line({
   detail,
   action,
 }: Props): ReactElement {
-  const { soft, onSoft: color } = useAppTheme().tones[tone];
+  const { colors, tones } = useAppTheme();
+  const { soft, onSoft: color } = tones[tone];
   const settled = useSettled(action ? action.label : '');
   useAnnouncement(title);
   return (
@@ -53,11 +54,12 @@ export function Line({
       </View>
       {action && (
         <Button
+          mode="outlined"
           tone={tone}
           disabled={!settled}
           loading={action.loading}
           onPress={action.onPress}
-          style={styles.button}
+          style={[styles.button, { backgroundColor: colors.surface }]}
         >
           {action.label}
         </Button>
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md,
     borderRadius: RADIUS,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingRight: SPACE.xs },
   title: { fontWeight: '700' },
   button: {
     maxWidth: '40%',

@@ -2,14 +2,13 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { OperatorCard } from '@/components/emergency/OperatorCard';
-import { ResponderList } from '@/components/emergency/ResponderList';
-import { Timeline } from '@/components/emergency/Timeline';
 import { pageStyle } from '@/components/Page';
 import { Panel } from '@/components/Panel';
 import { FORM_WIDTH, SPACE } from '@/constants/theme';
 import { isActive } from '@/contract/rescueRules';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { RescueProps } from '../hooks/useRescue';
+import { Lists } from './Lists';
 import { Situation } from './Situation';
 
 interface Props extends RescueProps {
@@ -22,7 +21,7 @@ export function RescueBody({ rescue, waiting }: Props): ReactElement {
   const wide = useIsWide();
   const scroller = useRef<ScrollView>(null);
   const { emergency, outbox } = rescue;
-  const { siteId, note, level, drill, createdAt, notices } = emergency;
+  const { siteId, note, drill, notices } = emergency;
   const troubles =
     notices.length + outbox.unsent.filter(({ failure }) => failure).length;
 
@@ -35,27 +34,6 @@ export function RescueBody({ rescue, waiting }: Props): ReactElement {
       <OperatorCard siteId={siteId} note={note} />
     </Panel>
   );
-  // Those who may not see the lists are not told when it began either.
-  const lists = createdAt && (
-    <>
-      <Panel
-        icon="account-group"
-        title={t(
-          `emergency.responders.${level === 'coordinator' ? 'rollCall' : 'title'}`
-        )}
-        style={wide && styles.column}
-      >
-        <ResponderList emergency={emergency} />
-      </Panel>
-      <Panel
-        icon="clipboard-text-clock"
-        title={t('emergency.timeline.title')}
-        style={wide && styles.column}
-      >
-        <Timeline emergency={emergency} />
-      </Panel>
-    </>
-  );
   return (
     <ScrollView
       ref={scroller}
@@ -66,7 +44,7 @@ export function RescueBody({ rescue, waiting }: Props): ReactElement {
         <Situation rescue={rescue} />
         {wide && operator}
       </View>
-      {waiting ?? lists}
+      {waiting ?? <Lists emergency={emergency} />}
       {!wide && operator}
     </ScrollView>
   );
@@ -81,5 +59,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   first: { flex: 4, maxWidth: FORM_WIDTH, gap: SPACE.lg },
-  column: { flex: 3 },
 });

@@ -40,7 +40,6 @@ export function useStepOutbox({ id, steps }: Emergency): StepOutbox {
     replace(step.requestId, { step, failure: null });
     try {
       await command.mutateAsync({ params: { id }, body: step });
-      replace(step.requestId);
       device.haptic('success');
     } catch (error) {
       replace(step.requestId, { step, failure: toFailure(error) });
@@ -49,7 +48,7 @@ export function useStepOutbox({ id, steps }: Emergency): StepOutbox {
   }
 
   return {
-    // A step whose reply was lost may have reached the report all the same.
+    // A step is sent once the report shows it, even if its reply was lost.
     unsent: data.filter(
       ({ step }) => !steps.some(saved => saved.requestId === step.requestId)
     ),

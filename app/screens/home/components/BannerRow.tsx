@@ -23,7 +23,7 @@ export function BannerRow({
   const lines = clipped ? (detail ? 1 : 2) : undefined;
   const style = [
     styles.banner,
-    clipped ? { height: TARGET * Math.max(1, fontScale) } : styles.roomy,
+    clipped ? { minHeight: TARGET * Math.max(1, fontScale) } : styles.roomy,
     { backgroundColor },
   ];
   const content = (

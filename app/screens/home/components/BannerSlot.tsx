@@ -5,13 +5,15 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { SPACE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { Banner } from '../hooks/useBanners';
+import { useBanners, type Banner } from '../hooks/useBanners';
+import type { SosDraft } from '../hooks/useSosDraft';
 import { BannerRow } from './BannerRow';
 
 /** Always one banner high, so that news never moves a button under a thumb. */
-export function BannerSlot({ banners }: { banners: Banner[] }): ReactElement {
+export function BannerSlot({ draft }: { draft: SosDraft }): ReactElement {
   const { t } = useTranslation();
   const [listing, setListing] = useState(false);
+  const banners = useBanners(draft);
   const [first, ...rest] = banners;
   const close = (): void => setListing(false);
   useAnnouncement(

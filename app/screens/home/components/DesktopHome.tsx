@@ -12,10 +12,20 @@ import { LevelGrid } from './LevelGrid';
 import { SendBar } from './SendBar';
 import { WhereFields } from './WhereFields';
 
+function Banners({ draft }: { draft: SosDraft }): ReactElement {
+  const banners = useBanners(draft);
+  return (
+    <View role="status" style={styles.banners}>
+      {banners.map(banner => (
+        <BannerRow key={banner.key} banner={banner} />
+      ))}
+    </View>
+  );
+}
+
 /** Banners have a column of their own here, so they move no button either. */
 export function DesktopHome({ draft }: { draft: SosDraft }): ReactElement {
   const { t } = useTranslation();
-  const banners = useBanners(draft);
   return (
     <Page wide>
       <View style={styles.columns}>
@@ -25,11 +35,7 @@ export function DesktopHome({ draft }: { draft: SosDraft }): ReactElement {
           <SendBar draft={draft} />
         </View>
         <View style={styles.side}>
-          <View role="status" style={styles.banners}>
-            {banners.map(banner => (
-              <BannerRow key={banner.key} banner={banner} />
-            ))}
-          </View>
+          <Banners draft={draft} />
           <Panel icon="phone" tone="danger" title={t('emergency.call112.card')}>
             <OperatorCard siteId={draft.siteId} note={draft.note} />
           </Panel>

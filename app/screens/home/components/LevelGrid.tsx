@@ -52,7 +52,7 @@ function LevelTile({
         <Text variant="titleMedium" style={[styles.name, { color }]}>
           {t(`vocabulary.level.${level}`)}
         </Text>
-        {room !== 'tight' && (
+        {(room === 'usual' || room === 'ample') && (
           <Text variant="bodySmall" style={[styles.alerts, { color }]}>
             {t(`home.alerts.${level}`)}
           </Text>
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderWidth: 1,
   },
+  cramped: { minHeight: 56 },
   tight: { minHeight: 66 },
   usual: { minHeight: 82 },
   ample: { minHeight: 120, gap: SPACE.sm },

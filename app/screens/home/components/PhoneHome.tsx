@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { pageStyle } from '@/components/Page';
 import { SPACE } from '@/constants/theme';
-import { useBanners } from '../hooks/useBanners';
+import { useRoom } from '../hooks/useRoom';
 import type { SosDraft } from '../hooks/useSosDraft';
 import { BannerSlot } from './BannerSlot';
 import { LevelGrid } from './LevelGrid';
@@ -11,7 +11,8 @@ import { WhereFields } from './WhereFields';
 
 /** The hold button is outside the scroller, which would steal a drifting thumb. */
 export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
-  const banners = useBanners(draft);
+  const cramped = useRoom() === 'cramped';
+  const levels = <LevelGrid chosen={draft.level} onPick={draft.pick} />;
   return (
     <>
       <ScrollView
@@ -19,9 +20,10 @@ export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
         alwaysBounceVertical={false}
         contentContainerStyle={styles.form}
       >
-        <BannerSlot banners={banners} />
+        <BannerSlot draft={draft} />
+        {cramped && levels}
         <WhereFields draft={draft} />
-        <LevelGrid chosen={draft.level} onPick={draft.pick} />
+        {!cramped && levels}
       </ScrollView>
       <View style={styles.pinned}>
         <SendBar draft={draft} />

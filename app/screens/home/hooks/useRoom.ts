@@ -1,9 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** How much height Home has to fit in without scrolling. */
-export function useRoom(): 'tight' | 'usual' | 'ample' {
+/** How much height Home has. When cramped it scrolls, so the levels go first. */
+export function useRoom(): 'cramped' | 'tight' | 'usual' | 'ample' {
   const { top, bottom } = useSafeAreaInsets();
-  const height = useWindowDimensions().height - top - bottom;
-  return height < 630 ? 'tight' : height < 780 ? 'usual' : 'ample';
+  const { height, fontScale } = useWindowDimensions();
+  const room = (height - top - bottom) / Math.max(1, fontScale);
+  if (room < 540) return 'cramped';
+  return room < 630 ? 'tight' : room < 780 ? 'usual' : 'ample';
 }
