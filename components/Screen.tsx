@@ -11,7 +11,6 @@ interface Props extends AppBarProps {
   wide?: boolean;
   /** Pinned under the content. */
   footer?: ReactNode;
-  fab?: ReactNode;
   children?: ReactNode;
 }
 
@@ -19,7 +18,6 @@ export function Screen({
   scroll = true,
   wide,
   footer,
-  fab,
   children,
   ...bar
 }: Props): ReactElement {
@@ -39,14 +37,7 @@ export function Screen({
       <AppBar {...bar} />
       <View role="main" style={[styles.fill, edges]}>
         <View style={styles.fill}>
-          {scroll ? (
-            <Page wide={wide} hasFab={!!fab}>
-              {children}
-            </Page>
-          ) : (
-            children
-          )}
-          {fab}
+          {scroll ? <Page wide={wide}>{children}</Page> : children}
         </View>
         {footer ? (
           <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>

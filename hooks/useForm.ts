@@ -109,7 +109,7 @@ export function useForm<Values extends object, Parsed>({
     }),
     submitting: formik.isSubmitting,
     dirty: formik.dirty,
-    refused: names.some(errorOf),
+    refused: formik.submitCount > 0 && (!formik.isValid || names.some(errorOf)),
     failure: attempt && !names.some(serverErrorOf) ? attempt.failure : null,
   };
 }

@@ -29,7 +29,7 @@ export function Gate(): ReactElement {
           key={inviteCode}
           me={me}
           inviteCode={inviteCode}
-          onFounding={() => setFounded(true)}
+          onFounding={setFounded}
         />
         {question}
       </>

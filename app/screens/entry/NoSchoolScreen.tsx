@@ -17,7 +17,8 @@ import { CreateFields, JoinFields } from './components/SchoolFields';
 interface Props {
   me: Me;
   inviteCode: string;
-  onFounding: () => void;
+  /** Told ahead, since this screen is gone by the time the school exists. */
+  onFounding: (founding: boolean) => void;
 }
 
 /** Join school and Create school. Each keeps its text while the other shows. */
@@ -48,8 +49,8 @@ export function NoSchoolScreen({
       timeZone: getCalendars()[0].timeZone ?? 'UTC',
     },
     onSubmit(body) {
-      onFounding();
-      return create.mutateAsync({ body });
+      onFounding(true);
+      return create.mutateAsync({ body }, { onError: () => onFounding(false) });
     },
   });
 
