@@ -98,9 +98,10 @@ test('an alarm covers an open dialog, and what was typed is still there afterwar
   });
   await alarmOn(bruno).getByRole('button', { name: 'Accept' }).click();
 
-  const form = bruno.getByRole('dialog', { name: 'Add report step · Gym' });
+  await expect(reportOn(bruno)).toContainText(school.head.name);
+  await button(bruno, 'Back').click();
 
-  await expect(form.getByRole('textbox', { name: /Details/ })).toHaveValue(
+  await expect(bruno.getByRole('textbox', { name: /Details/ })).toHaveValue(
     'Ice pack applied'
   );
 });

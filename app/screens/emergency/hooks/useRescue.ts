@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Emergency } from '@/contract/emergency';
@@ -30,7 +29,8 @@ export interface Rescue {
   /** Acts at once, or opens the form or question that the action needs. */
   start(action: RescueAction): void;
   isSending(action: RescueAction): boolean;
-  dialogTitle(words: string): string;
+  /** A dialog covers the app bar, so it says DRILL itself. */
+  dialogTitle(title: string): string;
 }
 
 export interface RescueProps {
@@ -43,7 +43,6 @@ export function useRescue(emergency: Emergency): Rescue {
   const actions = useRescueActions(emergency.id);
   const outbox = useStepOutbox(emergency);
   const [dialog, show] = useState<RescueDialog | null>(null);
-  const focused = useIsFocused();
   const can = allowedActions(emergency, member);
   const choices = choicesFor(emergency, member.id, can, t);
 
@@ -57,11 +56,7 @@ export function useRescue(emergency: Emergency): Rescue {
     actions.mutate(action);
   }
 
-  function dialogTitle(words: string): string {
-    // A dialog outlasts the accepting of another alarm, so it says whose it is.
-    const title = focused
-      ? words
-      : `${words} · ${emergency.note || emergency.siteName}`;
+  function dialogTitle(title: string): string {
     return emergency.drill ? t('emergency.drillTitle', { title }) : title;
   }
 
