@@ -1,6 +1,5 @@
 import express, {
   type Express,
-  type Request,
   type RequestHandler,
   type Response,
 } from 'express';

@@ -196,17 +196,15 @@ describe('for any school and any minute of the week', () => {
             now
           );
 
-          const edges = weeks[0].days
-            .slice(1)
-            .flatMap(({ date }) =>
-              shifts
-                .flatMap(({ start, end }) => [start, end])
-                .map(time =>
-                  DateTime.fromISO(`${date}T${time}`, {
-                    zone: timeZone,
-                  }).toMillis()
-                )
-            );
+          const edges = weeks[0].days.slice(1).flatMap(({ date }) =>
+            shifts
+              .flatMap(({ start, end }) => [start, end])
+              .map(time =>
+                DateTime.fromISO(`${date}T${time}`, {
+                  zone: timeZone,
+                }).toMillis()
+              )
+          );
           for (const instant of [
             ...probes.map(minutes => now + minutes * MINUTE),
             ...edges,
