@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { chooseRecipients } from '../recipients/choose';
 import { wallTime } from '../shifts/duty';
 import { openSitesOf } from '../sites/find';
-import { respondersAmong } from './reach';
+import { describeResponders } from './reach';
 
 function stateOf(tier: Tier, reachable: number): Cover['state'] {
   if (tier === 'administrators' || tier === 'nobody') return 'uncovered';
@@ -20,7 +20,10 @@ export async function checkReadiness(
 ): Promise<Readiness> {
   const { staff, timeZone } = ctx.rosters.of(schoolId);
   const at = wallTime(ctx.clock.now(), timeZone);
-  const responders = await respondersAmong(ctx, staff);
+  const alertable = staff.filter(
+    ({ isAdmin, roles }) => isAdmin || roles.length > 0
+  );
+  const responders = await describeResponders(ctx, alertable);
   const inReach = new Set(
     responders.filter(({ reach }) => reach === 'reachable').map(({ id }) => id)
   );
@@ -28,7 +31,7 @@ export async function checkReadiness(
   const sites: SiteCover[] = [];
   for (const { id: siteId, name } of openSitesOf(ctx.db, schoolId)) {
     const covers = ROLES.map((role): Cover => {
-      const { tier, recipients } = chooseRecipients(staff, {
+      const { tier, recipients } = chooseRecipients(alertable, {
         roles: [role],
         siteId,
         at,

@@ -58,14 +58,13 @@ function devicesOf(
     .sort((a, b) => REACHES.indexOf(a.reach) - REACHES.indexOf(b.reach));
 }
 
-/** Everyone who can be alerted, and whether an alarm would get to them now. */
-export async function respondersAmong(
+/** Whether an alarm would get to each of these people now. */
+export async function describeResponders(
   ctx: ServerContext,
   staff: Staffer[]
 ): Promise<Responder[]> {
   const responders: Responder[] = [];
   for (const person of staff) {
-    if (!person.isAdmin && !person.roles.length) continue;
     const devices = devicesOf(ctx, person.id);
     responders.push({
       id: person.id,
