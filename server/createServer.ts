@@ -1,4 +1,4 @@
-import { createServer as createHttpServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Database } from 'better-sqlite3';
 import express, { type Express } from 'express';
@@ -19,6 +19,7 @@ import { createApi } from './http/api';
 import { trackConnections } from './http/connections';
 import { answerErrors } from './http/errors';
 import { notFound } from './http/refusal';
+import { serve } from './http/serve';
 import { logRoutes } from './log/routes';
 import { memberRoutes } from './members/routes';
 import type { Clock, Mailer, PushGateway } from './ports';
@@ -85,9 +86,7 @@ export function createServer(options: ServerOptions): AidbellServer {
     identify(db, token, clock.now());
 
   const app = express().disable('x-powered-by').disable('etag');
-  // Longer than proxies keep an idle connection, so that no SOS is sent into
-  // one that is just closing.
-  const http = createHttpServer({ keepAliveTimeout: 125_000 }, app);
+  const http = serve(app);
   const cutConnections = trackConnections(http);
   const io = createSocketServer(http, whose);
 

@@ -61,15 +61,17 @@ export function identify(
 ): Caller | undefined {
   if (!token) return undefined;
   const sessionId = digest(token);
-  const session = db.get<{ userId: string; expiresAt: number }>(
-    'SELECT userId, expiresAt FROM sessions WHERE id = ?',
+  const row = db.get<
+    { owner: string; expiresAt: number } & (MemberRow | { id: null })
+  >(
+    `SELECT sessions.userId AS owner, expiresAt, ${MEMBER_COLUMNS}
+     FROM sessions LEFT JOIN members
+       ON members.userId = sessions.userId AND status = 'active'
+     WHERE sessions.id = ?`,
     sessionId
   );
-  if (!session || session.expiresAt <= now) return undefined;
-  if (session.expiresAt < now + SESSION_MS - DAY_MS) renew(db, sessionId, now);
-  return {
-    sessionId,
-    userId: session.userId,
-    member: activeMember(db, session.userId),
-  };
+  if (!row || row.expiresAt <= now) return undefined;
+  if (row.expiresAt < now + SESSION_MS - DAY_MS) renew(db, sessionId, now);
+  const member = row.id === null ? null : toMember(row);
+  return { sessionId, userId: row.owner, member };
 }

@@ -17,6 +17,8 @@ export function openDatabase(path: string): Database {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  // Savepoints would otherwise spill pages, text included, to a scratch file.
+  database.pragma('temp_store = MEMORY');
 
   migrations.slice(format).forEach((sql, index) => {
     database.transaction(() => {

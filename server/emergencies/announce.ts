@@ -2,19 +2,8 @@ import type { AlarmPush, NudgePush } from '@/contract/push';
 import type { Live } from '../realtime/live';
 import type { Staffer } from '../recipients/roster';
 import type { Draft, Nudge } from './draft';
+import { groupBy } from './groupBy';
 import { View, visibilityRule } from './view';
-
-function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => Key
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
 
 function stillStaff({ roster }: Draft, memberIds: string[]): Staffer[] {
   return memberIds

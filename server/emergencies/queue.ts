@@ -4,7 +4,8 @@ import { Refusal, notFound } from '../http/refusal';
 import { Draft } from './draft';
 import { followUp } from './rules/followUp';
 import { noticesOf } from './rules/notices';
-import { loadRescue, saveRescue } from './sql';
+import { saveRescue } from './save';
+import { loadRescue } from './sql';
 
 /** How long receipts and "seen" wait for others to share their commit. */
 const PATIENCE_MS = 40;
@@ -69,7 +70,7 @@ export function createQueue(
   parts: Parts,
   announce: (drafts: Draft[]) => void
 ): Queue {
-  let creations: Unit<Saved>[] = [];
+  const creations: Unit<Saved>[] = [];
   const waiting = new Map<string, Command[]>();
   const ready = new Set<string>();
   let turn: NodeJS.Immediate | undefined;
@@ -100,25 +101,29 @@ export function createQueue(
     };
   }
 
-  function takeTurn(): void {
-    turn = undefined;
-    const units = creations;
-    creations = [];
-    for (const id of [...ready].slice(0, PER_TURN)) {
-      const commands = waiting.get(id)!;
-      ready.delete(id);
-      waiting.delete(id);
-      units.push({
-        work: () => apply(id, commands),
-        failed: error => commands.forEach(({ reject }) => reject(error)),
-      });
-    }
-    if (ready.size) scheduleTurn();
+  function commit(units: Unit<Saved>[]): void {
     if (!units.length) return;
-
     const saved = commitTogether(parts.db, units);
     saved.forEach(({ reply }) => reply());
     announce(saved.map(({ draft }) => draft));
+  }
+
+  function takeCommands(id: string): Unit<Saved> {
+    const commands = waiting.get(id)!;
+    ready.delete(id);
+    waiting.delete(id);
+    return {
+      work: () => apply(id, commands),
+      failed: error => commands.forEach(({ reject }) => reject(error)),
+    };
+  }
+
+  /** New emergencies are saved and rung before anything else is touched. */
+  function takeTurn(): void {
+    turn = undefined;
+    commit(creations.splice(0));
+    commit([...ready].slice(0, PER_TURN).map(takeCommands));
+    if (ready.size) scheduleTurn();
   }
 
   function scheduleTurn(): void {

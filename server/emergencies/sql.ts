@@ -1,5 +1,5 @@
 import type { Db } from '../database/db';
-import type { AlertRow, EmergencyRow, Rescue } from './record';
+import type { EmergencyRow, Rescue } from './record';
 
 export function loadRescue(db: Db, id: string): Rescue | undefined {
   const emergency = db.get<EmergencyRow & { siteName: string }>(
@@ -97,92 +97,4 @@ export function idOfRequest(
     requesterId,
     requestId
   )?.id;
-}
-
-/** Inserts a row from its named fields, or updates the columns that change. */
-function upsert(table: string, fixed: string, changing = ''): string {
-  const updated = changing.match(/\w+/g) ?? [];
-  const columns = [...fixed.split(' '), ...updated];
-  const update = updated.map(column => `${column} = excluded.${column}`).join();
-  return `INSERT INTO ${table} (${columns}) VALUES (${columns.map(column => `@${column}`)})
-    ${update && `ON CONFLICT DO UPDATE SET ${update}`}`;
-}
-
-const SAVE_EMERGENCY = upsert(
-  'emergencies',
-  'id schoolId siteId drill requestId requesterId createdAt',
-  `level status medicine noteId handlerId outcome closeNoteId version acceptedAt arrivedAt
-   escalatedAt allClearAt closedAt arrivalDueAt arrivalOverdue nextDueAt`
-);
-
-const SAVE_PARTS = (
-  [
-    ['handlers', 'memberId', ''],
-    [
-      'callOuts',
-      'id position kind tier callerId createdAt',
-      'answeredById endedAt resendDueAt escalationDueAt',
-    ],
-    [
-      'jobs',
-      'kind escalationDueAt',
-      'takenById takenAt doneAt reminderDueAt escalatedAt',
-    ],
-    [
-      'steps',
-      'position id requestId authorId type createdAt',
-      'text pupilInitials',
-    ],
-    ['milestones', 'position id type actorId subjectId createdAt', ''],
-  ] as const
-).map(([table, fixed, changing]) => ({
-  table,
-  sql: upsert(table, `emergencyId ${fixed}`, changing),
-}));
-
-/** By position, since binding by name is slow for hundreds of rows. */
-function saveAlert(db: Db, alert: AlertRow): void {
-  db.run(
-    `REPLACE INTO alerts (emergencyId, callOutId, memberId, id, role, state, version,
-       updatedAt, reachedAt, seenAt, answeredAt, pushOwed)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    alert.emergencyId,
-    alert.callOutId,
-    alert.memberId,
-    alert.id,
-    alert.role,
-    alert.state,
-    alert.version,
-    alert.updatedAt,
-    alert.reachedAt,
-    alert.seenAt,
-    alert.answeredAt,
-    alert.pushOwed
-  );
-}
-
-/** A note that changes is blanked and written anew, so that no row grows. */
-function saveNote(db: Db, text: string, id?: number | null): number | null {
-  const blank = "UPDATE notes SET text = '' WHERE id = ? AND text <> ?";
-  if (id && !db.run(blank, id, text)) return id;
-  if (!text) return null;
-  return db.get<{ id: number }>(
-    'INSERT INTO notes (text) VALUES (?) RETURNING id',
-    text
-  )!.id;
-}
-
-function saveEmergency(db: Db, row: EmergencyRow): void {
-  row.noteId = saveNote(db, row.note, row.noteId);
-  row.closeNoteId = saveNote(db, row.closeNote, row.closeNoteId);
-  db.run(SAVE_EMERGENCY, row);
-}
-
-export function saveRescue(db: Db, rescue: Rescue, touched: Set<object>): void {
-  if (touched.has(rescue.emergency)) saveEmergency(db, rescue.emergency);
-  for (const { table, sql } of SAVE_PARTS) {
-    for (const row of rescue[table]) if (touched.has(row)) db.run(sql, row);
-  }
-  for (const alert of rescue.alerts)
-    if (touched.has(alert)) saveAlert(db, alert);
 }

@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { DateTime } from 'luxon';
 import type { Language } from '@/contract/vocabulary';
 import enLog from '@/locales/en/log';
 import enVocabulary from '@/locales/en/vocabulary';
@@ -35,16 +36,12 @@ export async function* csvChunks(
     record_delimiter: 'windows',
     escape_formulas: true,
   };
-  // Swedish is the locale that writes 2027-07-02 00:30:00.
-  const localTime = new Intl.DateTimeFormat('sv-SE', {
-    timeZone,
-    dateStyle: 'short',
-    timeStyle: 'medium',
-  });
 
   function cells(entry: Entry): Cells {
     return {
-      date: localTime.format(entry.createdAt),
+      date: DateTime.fromMillis(entry.createdAt, { zone: timeZone }).toFormat(
+        'yyyy-MM-dd HH:mm:ss'
+      ),
       site: defused(entry.siteName),
       level: words.level[entry.level],
       status: words.status[entry.status],

@@ -1,7 +1,8 @@
 import { blackOut, wordKey, wordsOf } from '@/contract/redaction';
 import type { ServerContext } from '../context';
 import type { Db } from '../database/db';
-import { loadRescue, saveRescue } from '../emergencies/sql';
+import { saveRescue } from '../emergencies/save';
+import { loadRescue } from '../emergencies/sql';
 
 /** True of a row of `emergencies` that has anything left to erase. */
 export const HOLDS_TEXT = `(

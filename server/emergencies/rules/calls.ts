@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedId } from 'uuid';
 import type { SosRequest } from '@/contract/emergency';
 import type { Member } from '@/contract/member';
 import type { HelpKind, MilestoneType } from '@/contract/vocabulary';
@@ -17,7 +17,8 @@ interface Sos extends SosRequest {
 
 export function raiseSos(sos: Sos, roster: Roster, now: number): Draft {
   const emergency: EmergencyRow = {
-    id: randomUUID(),
+    // Rows keyed by it are appended, which keeps the commit small.
+    id: timeOrderedId(),
     schoolId: sos.requester.schoolId,
     siteId: sos.siteId,
     level: sos.level,
