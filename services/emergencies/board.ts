@@ -17,7 +17,7 @@ export interface Board {
   takeWhole(emergency: Emergency): void;
   takeSummary(update: EmergencySummary & Partial<Lists>): void;
   takeLists(id: string, lists: Partial<Lists>): void;
-  /** For those known to be over, though not how they ended. */
+  /** Forgets those that ended unheard, until the server says how they ended. */
   markOver(ids: string[]): void;
   clear(): void;
 }
@@ -33,7 +33,7 @@ export function createBoard(schoolId: () => string | undefined): Board {
     active.set(
       [...entries.get().values()]
         .map(entry => entry.emergency)
-        .filter(emergency => isActive(emergency) && !over.has(emergency.id))
+        .filter(isActive)
         .sort(
           (a, b) =>
             Date.parse(a.createdAt ?? '') - Date.parse(b.createdAt ?? '')
@@ -51,6 +51,7 @@ export function createBoard(schoolId: () => string | undefined): Board {
     whole: boolean
   ): void {
     if (update.schoolId !== schoolId()) return;
+    if (over.has(update.id) && isActive(update)) return;
     const known = entries.get().get(update.id) ?? {
       emergency: { ...update, ...(early.get(update.id) ?? NO_LISTS) },
       complete: false,
@@ -81,8 +82,12 @@ export function createBoard(schoolId: () => string | undefined): Board {
       }
     },
     markOver(ids) {
+      if (ids.length === 0) return;
       ids.forEach(id => over.add(id));
-      if (ids.length > 0) listActive();
+      entries.set(
+        new Map([...entries.get()].filter(([id]) => !ids.includes(id)))
+      );
+      listActive();
     },
     clear() {
       over.clear();

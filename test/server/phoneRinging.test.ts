@@ -118,6 +118,7 @@ test('an alarm cancelled while the server restarts stops on the reconnect', asyn
   phone.device.setNetwork(true);
 
   await phone.rings();
+  expect(phone.knows(sos)).toBeUndefined();
 });
 
 test('a late push for a finished emergency is confirmed, but does not ring', async () => {
