@@ -8,10 +8,6 @@ import {
 } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
 
-jest.mock('@/constants/configuration', () => ({
-  WEB_APP_URL: 'https://school.example/app',
-}));
-
 const night = {
   id: uuid(20),
   schoolId: SCHOOL_ID,

@@ -3,10 +3,6 @@ import { aMe, NOW, SITE_ID, uuid } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
 import { unreachable } from './support/scriptedServer';
 
-jest.mock('@/constants/configuration', () => ({
-  WEB_APP_URL: 'https://school.example/app',
-}));
-
 const row = {
   id: uuid(100),
   siteId: SITE_ID,

@@ -14,3 +14,8 @@ jest.mock('react-native-screens', () => ({
   ...jest.requireActual('react-native-screens'),
   enableScreens: () => {},
 }));
+
+// A real build takes these from its app config.
+jest.mock('@/constants/configuration', () => ({
+  WEB_APP_URL: 'https://school.example/app',
+}));
