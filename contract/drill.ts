@@ -58,4 +58,3 @@ export const drillPageSchema = z.object({
   rows: z.array(drillSchema),
   nextCursor: z.string().nullable(),
 });
-export type DrillPage = z.infer<typeof drillPageSchema>;

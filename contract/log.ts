@@ -53,4 +53,3 @@ export const logPageSchema = z.object({
   rows: z.array(logRowSchema),
   nextCursor: z.string().nullable(),
 });
-export type LogPage = z.infer<typeof logPageSchema>;

@@ -24,21 +24,13 @@ export interface Recipient {
 }
 
 /** The coordinator role counts only at the sites whose group one is in. */
-export function holdsRole(
-  person: Staffer,
-  role: Role,
-  siteId: string
-): boolean {
+function holdsRole(person: Staffer, role: Role, siteId: string): boolean {
   return role === 'coordinator'
     ? person.coordinatorAt.includes(siteId)
     : person.roles.includes(role);
 }
 
-export function isOnShift(
-  person: Staffer,
-  siteId: string,
-  at: WallTime
-): boolean {
+function isOnShift(person: Staffer, siteId: string, at: WallTime): boolean {
   return person.shifts.some(
     shift => shift.siteId === siteId && covers(shift, at)
   );

@@ -71,7 +71,7 @@ export function finishAedJob(draft: Draft, memberId: string): void {
 }
 
 /** The latest alert of each alerted person who holds the job's role. */
-export function officerAlerts(
+function officerAlerts(
   { alerts }: Rescue,
   roster: Roster,
   kind: JobKind
