@@ -5,7 +5,7 @@ import { TIMING } from '@/contract/limits';
 import type { TestPush } from '@/contract/push';
 import type { ServerContext } from '../context';
 import { describeFault } from '../health/describeFault';
-import type { Api } from '../http/api';
+import type { Api, Call } from '../http/api';
 import { Refusal, notFound } from '../http/refusal';
 import { trackContact } from './contact';
 import { sendPush } from './sendPush';
@@ -36,10 +36,10 @@ export function deviceRoutes(api: Api, ctx: ServerContext): void {
     return device;
   }
 
-  api.on('POST /devices', async ({ member, sessionId, body }) => {
-    const pushHandle =
-      deviceOfSession(db, sessionId)?.pushHandle ??
-      (await newHandle(member.id));
+  function saveDevice(
+    { member, sessionId, body }: Call<'POST /devices'>,
+    pushHandle: string
+  ): void {
     db.transaction(() => {
       // A gateway may give a shared phone the handle that it had before.
       db.run(
@@ -61,6 +61,19 @@ export function deviceRoutes(api: Api, ctx: ServerContext): void {
         sessionId
       );
     });
+  }
+
+  api.on('POST /devices', async call => {
+    const { member, sessionId, body } = call;
+    const known = deviceOfSession(db, sessionId);
+    // Every reconnect repeats its report, and the link already notes contact.
+    const repeated =
+      live.isConnected(sessionId) &&
+      known?.memberId === member.id &&
+      known.platform === body.platform &&
+      String(known.problems) === String(body.problems);
+    if (!repeated)
+      saveDevice(call, known?.pushHandle ?? (await newHandle(member.id)));
     if (live.isConnected(sessionId) && canSound(body))
       ctx.rescues.reached(member.schoolId, member.id, clock.now());
     return announceDevice(member.schoolId, sessionId);

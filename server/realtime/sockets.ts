@@ -3,6 +3,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { HANDSHAKE_REFUSED, type ServerEvents } from '@/contract/events';
 import { TIMING } from '@/contract/limits';
 import { bearerToken, type Caller } from '../accounts/sessions';
+import { createAdmission } from './admission';
 
 export type Identity = Pick<Caller, 'sessionId' | 'userId'>;
 export type SocketServer = Server<
@@ -41,10 +42,12 @@ export function createSocketServer(
     serveClient: false,
     pingInterval: TIMING.pingInterval,
     pingTimeout: TIMING.pingTimeout,
-    connectTimeout: 10_000,
+
     maxHttpBufferSize: 4096,
   });
 
+  const admit = createAdmission(http);
+  io.use((_socket, next) => admit(next));
   io.use((socket, next) => {
     const { headers, auth } = socket.handshake;
     // Browsers cannot set a header on a WebSocket.
