@@ -77,7 +77,11 @@ export function createBoard(schoolId: () => string | undefined): Board {
       if (!known) {
         early.set(id, mergeLists(early.get(id) ?? NO_LISTS, lists));
       } else if (known.emergency.visibility !== 'ended') {
-        const merged = mergeLists(known.emergency, lists);
+        // An event shows a step as it first was, so it never replaces one.
+        const steps = lists.steps?.filter(
+          step => !known.emergency.steps.some(held => held.id === step.id)
+        );
+        const merged = mergeLists(known.emergency, { ...lists, steps });
         put({ ...known, emergency: { ...known.emergency, ...merged } });
       }
     },

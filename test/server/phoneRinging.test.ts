@@ -230,3 +230,17 @@ test('the test alarm comes through the server, yields to an SOS, and stores the 
   await phone.rings(sos);
   expect((await bea.registerDevice()).testHeard).toBe(true);
 });
+
+test('a late event without its text does not blank a step', async () => {
+  const { teacher, bea } = await startTeam();
+  const sos = await bea.act(await teacher.raise(), 'accept');
+  const { steps } = await bea.act(sos, 'steps', {
+    type: 'note',
+    text: 'Resting',
+  });
+  const phone = await phoneOf(teacher);
+  await phone.loader.sync();
+
+  phone.board.takeLists(sos.id, { steps: [{ ...steps[0], text: '' }] });
+  expect(phone.knows(sos).steps).toEqual(steps);
+});
