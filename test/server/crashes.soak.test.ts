@@ -119,10 +119,14 @@ test(
     const { rows } = await aidbell.as(watcher)('GET /emergencies');
     expect(rows.length).toBeGreaterThan(0);
     await phone.rings(...rows);
-    const onPhone = [...phone.board.entries.get().values()].map(
-      entry => entry.emergency
-    );
-    expect(onPhone.filter(isActive)).toHaveLength(rows.length);
+    // It may ring for the right ones while it is still waiting to reconnect.
+    await eventually(() => {
+      expect(phone.link.state.get()).toBe('live');
+      const onPhone = [...phone.board.entries.get().values()].map(
+        entry => entry.emergency
+      );
+      expect(onPhone.filter(isActive)).toHaveLength(rows.length);
+    });
 
     await aidbell.stop('SIGKILL');
     aidbell.seed(db => {
