@@ -1,5 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
-import { DateTime } from 'luxon';
 import type { Language } from '@/contract/vocabulary';
 import enLog from '@/locales/en/log';
 import enVocabulary from '@/locales/en/vocabulary';
@@ -36,12 +36,18 @@ export async function* csvChunks(
     record_delimiter: 'windows',
     escape_formulas: true,
   };
+  // Loading a locale is slow, so it gets a turn of its own.
+  await nextTurn();
+  // Swedish is the locale that writes 2027-07-02 00:30:00.
+  const localTime = new Intl.DateTimeFormat('sv-SE', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'medium',
+  });
 
   function cells(entry: Entry): Cells {
     return {
-      date: DateTime.fromMillis(entry.createdAt, { zone: timeZone }).toFormat(
-        'yyyy-MM-dd HH:mm:ss'
-      ),
+      date: localTime.format(entry.createdAt),
       site: defused(entry.siteName),
       level: words.level[entry.level],
       status: words.status[entry.status],

@@ -6,7 +6,7 @@ import { LEVELS, STATUSES } from '@/contract/vocabulary';
 import type { ServerContext } from '../context';
 import type { Db } from '../database/db';
 
-const CHUNK_SIZE = 100;
+const CHUNK_SIZE = 50;
 
 /** A place in the Log's order, which is newest first. */
 export interface Position {

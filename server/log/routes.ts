@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { LOG_PAGE_SIZE, type LogRow } from '@/contract/log';
 import { LANGUAGES, type Language } from '@/contract/vocabulary';
 import { recordChange } from '../changeLog/recordChange';
@@ -75,6 +76,8 @@ export function logRoutes(api: Api, ctx: ServerContext): void {
       values: from || to ? [from, to] : [],
     });
 
+    // Lets in whatever arrived during that commit.
+    await pause(1);
     response.attachment('aidbell-log.csv');
     await pipeline(
       Readable.from(
