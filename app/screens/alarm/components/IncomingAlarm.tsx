@@ -83,6 +83,11 @@ export function IncomingAlarm({ alarm, alarms, onShow }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
   title: { flex: 1 },
 });
