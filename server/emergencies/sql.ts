@@ -59,6 +59,18 @@ export function dueIds(db: Db, now: number): string[] {
   return ids(db.all(`${ACTIVE} AND nextDueAt <= ?`, now));
 }
 
+/**
+ * Makes the next scheduler tick follow up the school's active emergencies. Call
+ * it in the transaction that ends a membership, so that a crash cannot lose it.
+ */
+export function scheduleFollowUp(db: Db, schoolId: string, now: number): void {
+  db.run(
+    `UPDATE emergencies SET nextDueAt = ? WHERE id IN (${ACTIVE} AND schoolId = ?)`,
+    now,
+    schoolId
+  );
+}
+
 export function idsOwingPushes(db: Db): string[] {
   return ids(
     db.all(

@@ -4,6 +4,7 @@ import { endAllSessions } from '../accounts/signOut';
 import { recordChange } from '../changeLog/recordChange';
 import type { ServerContext } from '../context';
 import type { Db } from '../database/db';
+import { scheduleFollowUp } from '../emergencies/sql';
 import { requireAnotherAdministrator } from './lastAdministrator';
 import { findStaffMember } from './staff';
 
@@ -44,6 +45,7 @@ export function removeMember(
       barKey(person.schoolId, person.email),
       person.id
     );
+    scheduleFollowUp(db, person.schoolId, ctx.clock.now());
     recordChange(ctx, actor, 'memberRemoved', { subject: person.displayName });
     if (person.userId) endAllSessions(ctx, person.userId);
   });

@@ -2,6 +2,7 @@ import type { Member } from '@/contract/member';
 import { endAllSessions } from '../accounts/signOut';
 import { recordChange } from '../changeLog/recordChange';
 import type { ServerContext } from '../context';
+import { scheduleFollowUp } from '../emergencies/sql';
 import { requireAnotherAdministrator } from '../members/lastAdministrator';
 
 /** The name stays, for the reports that it is in. */
@@ -17,6 +18,7 @@ export function leaveSchool(ctx: ServerContext, member: Member): void {
     for (const table of ['shiftAssignments', 'coordinators', 'devices']) {
       db.run(`DELETE FROM ${table} WHERE memberId = ?`, member.id);
     }
+    scheduleFollowUp(db, member.schoolId, ctx.clock.now());
     recordChange(ctx, member, 'memberLeft', { subject: member.displayName });
   });
 }

@@ -4,7 +4,7 @@ import { isActive, openAlerts, ringingAlerts } from '@/contract/rescueRules';
 import type { JobKind } from '@/contract/vocabulary';
 import type { Draft } from '../draft';
 import type { AlertRow, CallOutRow } from '../record';
-import { endCallOuts, openCallOuts } from './callOuts';
+import { endCallOuts, hasOpenCallOut } from './callOuts';
 import { assignJob, coverFirstAid, releaseJobs } from './jobs';
 import { permit, stateOf } from './permit';
 
@@ -52,10 +52,8 @@ function putInCharge(draft: Draft, member: Member): void {
   const { emergency, handlers, steps } = draft.rescue;
   const former = emergency.handlerId;
   if (former) {
-    const relieved = openCallOuts(draft.rescue).some(
-      callOut => callOut.kind === 'relief'
-    );
-    if (relieved) recordAnswer(draft, former, 'declined');
+    if (hasOpenCallOut(draft.rescue, 'relief'))
+      recordAnswer(draft, former, 'declined');
     if (!steps.some(step => step.authorId === former))
       releaseJobs(draft, former);
     draft.nudge('takenOver', [former]);

@@ -44,6 +44,15 @@ export function openCallOuts({ callOuts }: Rescue): CallOutRow[] {
   return callOuts.filter(callOut => callOut.endedAt === null);
 }
 
+export function hasOpenCallOut(rescue: Rescue, kind: CallOutKind): boolean {
+  return openCallOuts(rescue).some(callOut => callOut.kind === kind);
+}
+
+/** A drill that a real SOS has silenced starts no call-out by itself. */
+export function isSilencedDrill({ milestones }: Rescue): boolean {
+  return milestones.some(({ type }) => type === 'drillGaveWay');
+}
+
 export function alertsOf({ alerts }: Rescue, callOut: CallOutRow): AlertRow[] {
   return alerts.filter(alert => alert.callOutId === callOut.id);
 }

@@ -68,6 +68,13 @@ const CALL_MILESTONES: Record<HelpKind, MilestoneType> = {
   relief: 'calledRelief',
 };
 
+/** Calls the team to replace `handlerId`, whose jobs reopen. */
+export function startRelief(draft: Draft, handlerId: string): void {
+  releaseJobs(draft, handlerId);
+  draft.keep(draft.rescue.emergency, { arrivalDueAt: null });
+  startCallOut(draft, 'relief', handlerId);
+}
+
 export function callForHelp(
   draft: Draft,
   member: Member,
@@ -81,11 +88,8 @@ export function callForHelp(
     createJobs(draft);
   }
   if (kind === 'medicine') draft.edit(emergency, { medicine: 1 });
-  if (kind === 'relief') {
-    releaseJobs(draft, member.id);
-    draft.keep(emergency, { arrivalDueAt: null });
-  }
-  startCallOut(draft, kind, member.id);
+  if (kind === 'relief') startRelief(draft, member.id);
+  else startCallOut(draft, kind, member.id);
 }
 
 export function needNoHelp(draft: Draft, member: Member): void {

@@ -1,6 +1,7 @@
 import type { Draft } from '../draft';
 import type { Rescue } from '../record';
 import { chaseCallOut, openCallOuts } from './callOuts';
+import { withdrawFormerMembers } from './formerMembers';
 import { chaseJob, jobsToChase } from './jobs';
 
 function nextDueAt(rescue: Rescue): number | null {
@@ -25,6 +26,7 @@ function nextDueAt(rescue: Rescue): number | null {
 export function followUp(draft: Draft): void {
   const { rescue } = draft;
   const { emergency } = rescue;
+  withdrawFormerMembers(draft);
   openCallOuts(rescue).forEach(callOut => chaseCallOut(draft, callOut));
   jobsToChase(rescue).forEach(job => chaseJob(draft, job));
 

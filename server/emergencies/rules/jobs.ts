@@ -5,9 +5,10 @@ import type { Draft } from '../draft';
 import type { AlertRow, JobRow, Rescue } from '../record';
 import {
   endCallOuts,
+  hasOpenCallOut,
+  isSilencedDrill,
   mayDisturb,
   noneCanCome,
-  openCallOuts,
   startCallOut,
 } from './callOuts';
 
@@ -47,10 +48,7 @@ export function createJobs(draft: Draft): void {
       escalatedAt: null,
     });
   }
-  const leaving = openCallOuts(draft.rescue).some(
-    callOut => callOut.kind === 'relief'
-  );
-  if (emergency.handlerId && !leaving)
+  if (emergency.handlerId && !hasOpenCallOut(draft.rescue, 'relief'))
     coverFirstAid(draft, emergency.handlerId);
 }
 
@@ -84,15 +82,10 @@ function officerAlerts(
 
 /** The open jobs, once the alarm that asked for them has stopped. */
 export function jobsToChase(rescue: Rescue): JobRow[] {
-  const ringing = openCallOuts(rescue).some(
-    ({ kind }) => kind === 'sos' || kind === 'worse'
-  );
-  const silenced = rescue.milestones.some(
-    ({ type }) => type === 'drillGaveWay'
-  );
-  return rescue.emergency.status !== 'accepted' || ringing || silenced
-    ? []
-    : openJobs(rescue);
+  if (rescue.emergency.status !== 'accepted') return [];
+  const isRinging =
+    hasOpenCallOut(rescue, 'sos') || hasOpenCallOut(rescue, 'worse');
+  return isRinging || isSilencedDrill(rescue) ? [] : openJobs(rescue);
 }
 
 export function chaseJob(draft: Draft, job: JobRow): void {
