@@ -11,7 +11,7 @@ import {
   removeEquipment,
   saveEquipment,
 } from './equipment';
-import { setTraining, trainingOf } from './training';
+import { listTraining, setTraining } from './training';
 
 export function readinessRoutes(api: Api, ctx: ServerContext): void {
   const { db, clock, live, rosters } = ctx;
@@ -51,7 +51,7 @@ export function readinessRoutes(api: Api, ctx: ServerContext): void {
   });
 
   api.on('GET /expiries', ({ member }) => ({
-    training: trainingOf(ctx, member.schoolId),
+    training: listTraining(ctx, member.schoolId),
     equipment: equipmentOf(ctx, member.schoolId),
   }));
 

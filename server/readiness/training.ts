@@ -3,26 +3,28 @@ import type { Member } from '@/contract/member';
 import { recordChange } from '../changeLog/recordChange';
 import type { ServerContext } from '../context';
 import { invalid } from '../http/refusal';
+import { MEMBER_COLUMNS, toMember, type MemberRow } from '../members/rows';
+import { chosenStaff } from '../members/staff';
 import { expiryJudge } from './dated';
 
-const ON_THE_STAFF = `schoolId = ? AND status IN ('active', 'invited')`;
-
 /** A date is kept but not listed while its owner lacks the role. */
-export function trainingOf(ctx: ServerContext, schoolId: string): Training[] {
-  const { byId } = ctx.rosters.of(schoolId);
-  const judge = expiryJudge(ctx, schoolId);
+export function listTraining(ctx: ServerContext, schoolId: string): Training[] {
+  const classifyExpiry = expiryJudge(ctx, schoolId);
   return ctx.db
-    .all<Pick<Training, 'memberId' | 'role' | 'expiresOn'>>(
-      `SELECT memberId, role, expiresOn FROM members JOIN trainings ON memberId = id
-       WHERE ${ON_THE_STAFF} ORDER BY expiresOn, displayName`,
+    .all<MemberRow & Pick<Training, 'role' | 'expiresOn'>>(
+      `SELECT ${MEMBER_COLUMNS}, role, expiresOn
+       FROM members JOIN trainings ON trainings.memberId = members.id
+       WHERE schoolId = ? AND status IN ('active', 'invited')
+       ORDER BY expiresOn, displayName`,
       schoolId
     )
-    .flatMap(({ memberId, role, expiresOn }) => {
-      const { roles, displayName: memberName } = byId.get(memberId)!;
-      return roles.includes(role)
-        ? { memberId, memberName, role, ...judge(expiresOn) }
-        : [];
-    });
+    .filter(row => toMember(row).roles.includes(row.role))
+    .map(({ id, displayName, role, expiresOn }) => ({
+      memberId: id,
+      memberName: displayName,
+      role,
+      ...classifyExpiry(expiresOn),
+    }));
 }
 
 export function setTraining(
@@ -31,16 +33,7 @@ export function setTraining(
   { role, memberIds, expiresOn }: TrainingRequest
 ): void {
   const { db } = ctx;
-  const ids = JSON.stringify(memberIds);
-  const { known } = db.get<{ known: number }>(
-    `SELECT count(*) AS known FROM json_each(?) CROSS JOIN members ON members.id = value
-     WHERE ${ON_THE_STAFF}`,
-    ids,
-    actor.schoolId
-  )!;
-  if (known < memberIds.length) throw invalid({ memberIds: 'unknown' });
-  const { byId } = ctx.rosters.of(actor.schoolId);
-  const people = memberIds.map(id => byId.get(id)!);
+  const people = chosenStaff(db, actor.schoolId, memberIds);
   if (people.some(person => !person.roles.includes(role)))
     throw invalid({ memberIds: 'invalid' });
 
@@ -50,7 +43,7 @@ export function setTraining(
          SELECT value, @role, @expiresOn FROM json_each(@ids) WHERE true
          ON CONFLICT DO UPDATE SET expiresOn = @expiresOn WHERE expiresOn <> @expiresOn`
       : 'DELETE FROM trainings WHERE role = @role AND memberId IN (SELECT value FROM json_each(@ids))',
-    { ids, role, expiresOn }
+    { ids: JSON.stringify(memberIds), role, expiresOn }
   );
   if (count)
     recordChange(

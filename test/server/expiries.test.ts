@@ -83,6 +83,19 @@ test('a date is hidden without the role or the membership, and erased on leaving
   ]);
 });
 
+test('training can be set for an imported person who has not joined', async () => {
+  const { head } = await startTeam();
+  await head.ok(
+    'POST /members/import',
+    'name,email,roles\nIda,ida@school.example,first aid'
+  );
+  const ida = (await head.ok('GET /members')).rows.at(-1);
+
+  await head.ok('PUT /training', course([ida], '2028-06-30'));
+
+  expect(await training(head)).toEqual(['Ida 2028-06-30']);
+});
+
 test('equipment is added, moved and removed', async () => {
   const { school, head } = await startTeam();
   const annex = await school.addSite('Annex');
