@@ -1,4 +1,4 @@
-import { expect, expectAccessible, hold, test } from './support';
+import { expect, expectAccessible, holdUntilVisible, test } from './support';
 import {
   accept,
   acceptedEmergency,
@@ -192,7 +192,7 @@ test('check 9: offline, an SOS shows the message with a dial button and leaves n
   await expectAccessible(anna);
 
   await button(anna, 'Go back').click();
-  await hold(holdButton(anna), message);
+  await holdUntilVisible(holdButton(anna), message);
   await button(anna, 'Go back').click();
   await anna.context().setOffline(false);
   await expect(shown(anna, 'No emergency in progress')).toBeVisible();

@@ -1,6 +1,6 @@
 import { install } from '@/bench/support/installation';
 import { foundSchool } from '@/dev/foundSchool';
-import { expect, hold, test } from './support';
+import { expect, holdUntilVisible, test } from './support';
 import {
   accept,
   alarmOn,
@@ -65,7 +65,7 @@ test('an SOS that the server cannot store says to call 112, and the next one goe
 
   db.connection.pragma('query_only = ON');
   await level(page, 'Conscious').click();
-  await hold(holdButton(page), shown(page, /call 112 now/));
+  await holdUntilVisible(holdButton(page), shown(page, /call 112 now/));
   expect(db.all('SELECT 1 FROM emergencies')).toEqual([]);
 
   db.connection.pragma('query_only = OFF');

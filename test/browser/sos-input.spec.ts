@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, expectAccessible, hold, test } from './support';
+import { expect, expectAccessible, test } from './support';
 import {
   alarmOn,
   button,
@@ -105,34 +105,47 @@ test('a key still held when the SOS fails presses nothing in the message', async
   await expect(anna.locator('button:focus')).toHaveCount(0);
 });
 
-test('an early release sends nothing, and a drifting finger still sends', async ({
-  world,
-}) => {
+test('a release before 2 seconds sends nothing', async ({ world }) => {
+  const school = await world.school();
+  const anna = await world.open(await school.hire('Anna Conti'));
+  await level(anna, 'Conscious').click();
+  // A paused clock makes the press duration independent of machine speed.
+  await anna.clock.pauseAt(Date.now() + 60_000);
+
+  await holdButton(anna).hover();
+  await anna.mouse.down();
+  await expect(shown(anna, 'Keep holding…')).toBeVisible();
+  await anna.clock.runFor(1_900);
+  await anna.mouse.up();
+
+  await expect(shown(anna, 'Not sent. Hold for 2 seconds.')).toBeVisible();
+  await anna.clock.runFor(1_000);
+  expect((await school.head.api('GET /emergencies')).rows).toEqual([]);
+});
+
+test('a touch that moves during the hold still sends', async ({ world }) => {
   const school = await world.school();
   const anna = await world.open(await school.hire('Anna Conti'), {
     hasTouch: true,
     isMobile: true,
   });
   await level(anna, 'Conscious').tap();
-
-  await hold(holdButton(anna), shown(anna, 'Keep holding…'));
-  await expect(shown(anna, 'Not sent. Hold for 2 seconds.')).toBeVisible();
-  expect((await school.head.api('GET /emergencies')).rows).toEqual([]);
-
   const { x, y } = (await holdButton(anna).boundingBox())!;
-  const finger = await anna.context().newCDPSession(anna);
-  await finger.send('Input.dispatchTouchEvent', {
+  const cdpSession = await anna.context().newCDPSession(anna);
+
+  await cdpSession.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
     touchPoints: [{ x: x + 60, y: y + 30 }],
   });
-  for (const drift of [10, 40, 90]) {
-    await finger.send('Input.dispatchTouchEvent', {
+  for (const offset of [10, 40, 90]) {
+    await cdpSession.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
-      touchPoints: [{ x: x + 60 + drift, y: y + 30 - drift }],
+      touchPoints: [{ x: x + 60 + offset, y: y + 30 - offset }],
     });
   }
+
   await expect(anna.getByRole('timer')).toBeVisible();
-  await finger.send('Input.dispatchTouchEvent', {
+  await cdpSession.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
   });

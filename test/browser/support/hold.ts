@@ -1,12 +1,10 @@
 import type { Locator } from '@playwright/test';
 
-/** Keeps a button pressed for some milliseconds, or until something shows. */
-export async function hold(button: Locator, until: number | Locator) {
+/** Keeps the mouse button down on `button` until `expected` is visible. */
+export async function holdUntilVisible(button: Locator, expected: Locator) {
   const page = button.page();
   await button.hover();
   await page.mouse.down();
-  await (typeof until === 'number'
-    ? page.waitForTimeout(until)
-    : until.waitFor());
+  await expected.waitFor();
   await page.mouse.up();
 }

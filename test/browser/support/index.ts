@@ -4,7 +4,7 @@ import { startWorld, type World } from './world';
 
 export { expect };
 export { expectAccessible } from './accessibility';
-export { hold } from './hold';
+export { holdUntilVisible } from './hold';
 export type { World };
 
 export const test = base.extend<{ windows: Windows; world: World }>({

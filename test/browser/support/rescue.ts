@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { hold } from './hold';
+import { holdUntilVisible } from './hold';
 import type { World } from './world';
 
 export const alarmOn = (page: Page) =>
@@ -31,7 +31,7 @@ export const shown = (page: Page, text: string | RegExp) =>
 export async function raise(page: Page, levelName: string, note?: string) {
   if (note) await page.getByRole('textbox', { name: 'Place' }).fill(note);
   await level(page, levelName).click();
-  await hold(holdButton(page), page.getByRole('timer'));
+  await holdUntilVisible(holdButton(page), page.getByRole('timer'));
 }
 
 export async function accept(page: Page) {
