@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { fetchBody, sendRequest } from '@/dev/apiClient';
 import { digest } from '@/server/accounts/sessions';
 
 /** One signed-in device, as the server sees it. */
@@ -16,35 +17,16 @@ export class Person {
     return digest(this.token);
   }
 
-  /** `call('POST /sites', { name })`. Text or bytes go as CSV. */
-  async call(line, body?) {
-    const [method, path] = line.split(' ');
-    const csv = typeof body === 'string' || ArrayBuffer.isView(body);
-    const response = await fetch(this.world.origin + path, {
-      method,
-      headers: {
-        'content-type': csv ? 'text/csv' : 'application/json',
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-      },
-      body: csv ? body : JSON.stringify(body),
-    });
-    const text = Buffer.from(await response.arrayBuffer()).toString();
-    const json = response.headers.get('content-type')?.includes('json');
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: json ? JSON.parse(text) : text,
-    };
+  /** `call('POST /sites', { name })` returns `{ status, headers, body }`. */
+  call(requestLine, body?) {
+    const { origin } = this.world;
+    return sendRequest(requestLine, { origin, token: this.token, body });
   }
 
-  /** Like `call`, but answers with the body, and fails unless it is a 2xx. */
-  async ok(line, body?) {
-    const reply = await this.call(line, body);
-    if (reply.status >= 300)
-      throw new Error(
-        `${line} answered ${reply.status}: ${JSON.stringify(reply.body)}`
-      );
-    return reply.body;
+  /** Like `call`, but returns the body and throws unless the status is 2xx. */
+  ok(requestLine, body?) {
+    const { origin } = this.world;
+    return fetchBody(requestLine, { origin, token: this.token, body });
   }
 
   async loadMembership() {
