@@ -1,9 +1,30 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { endpoints } from '@/contract/api';
 import { CALLERS, accessTable } from '../support/accessTable';
+import { waitUntil } from '../support/waitUntil';
 import { startWorld } from '../support/world';
 
-async function castCallers() {
+/**
+ * Connections reach administrators as a `school.changed` that is batched on a
+ * real timer. A marker topic joins the pending batch and shows when it arrived.
+ */
+async function discardConnectionEvents(world) {
+  await world.settle();
+  const administrators = world.people.filter(({ member }) => member.isAdmin);
+  const { live } = world.server.context;
+  for (const { member } of administrators)
+    live.changed(member.schoolId, ['log'], 'administrators');
+  for (const administrator of administrators) {
+    await waitUntil(() =>
+      expect(administrator.heard('school.changed').at(-1)?.topics).toContain(
+        'log'
+      )
+    );
+    administrator.events = [];
+  }
+}
+
+async function createCallers() {
   const world = await startWorld();
   const school = await world.createSchool({
     name: 'Our school',
@@ -23,6 +44,7 @@ async function castCallers() {
   // No event from the set-up outlives a restart.
   await world.restart();
   await Promise.all(world.people.map(person => person.connect()));
+  await discardConnectionEvents(world);
   await school.admin.ok(`DELETE /members/${callers.removed.id}`);
   return { world, school, callers };
 }
@@ -77,9 +99,9 @@ test('the table, the contract and the router list the same routes', async () => 
 });
 
 test('every route answers each kind of caller as the table says', async () => {
-  const cast = await castCallers();
-  const { world, callers } = cast;
-  const table = accessTable(await makeRecords(cast));
+  const fixture = await createCallers();
+  const { world, callers } = fixture;
+  const table = accessTable(await makeRecords(fixture));
   await world.settle();
   await world.stop();
   copyFileSync(world.path, `${world.path}.start`);
@@ -101,7 +123,7 @@ test('every route answers each kind of caller as the table says', async () => {
       if (name === 'plain') expect(key + text).not.toContain('Gymnasium');
       if (name !== 'administrator') {
         expect(key + text).not.toContain(callers.administrator.email);
-        expect(key + text).not.toContain(cast.school.inviteCode);
+        expect(key + text).not.toContain(fixture.school.inviteCode);
       }
       if (reply.status >= 300) continue;
       // Parsing drops what the contract does not name, so nothing extra leaks.
@@ -118,7 +140,7 @@ test('every route answers each kind of caller as the table says', async () => {
 }, 240_000);
 
 test('every event reaches only those it is for', async () => {
-  const { world, school, callers } = await castCallers();
+  const { world, school, callers } = await createCallers();
   const { alerted, handler, requester } = callers;
   await expect(callers.signedOut.connect()).rejects.toThrow('unauthorised');
 

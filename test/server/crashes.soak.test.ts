@@ -6,8 +6,9 @@ import { isActive } from '@/contract/rescueRules';
 import { Refused } from '@/dev/apiClient';
 import { createFakeDevice } from '../support/fakeDevice';
 import { installAidbell, sosAt } from '../support/installation';
-import { eventually, switchOn } from '../support/phone';
+import { switchOn } from '../support/phone';
 import { SEED, scaled } from '../support/scale';
+import { waitUntil } from '../support/waitUntil';
 
 const KILLS = scaled(5, 200);
 const OUTAGE_MS = 45_000;
@@ -25,6 +26,12 @@ async function untilAnswered(call) {
     }
   }
   throw new Error('The server never came back.');
+}
+
+function listPendingEscalations(db) {
+  return db.all(
+    'SELECT id FROM callOuts WHERE endedAt IS NULL AND escalationDueAt IS NOT NULL'
+  );
 }
 
 test(
@@ -77,9 +84,20 @@ test(
       }
     }
 
-    async function keepKilling() {
+    /** Ensures that traffic flows between two kills, however slow the machine. */
+    function waitForClosedEmergency() {
+      const countClosed = () =>
+        stories.filter(({ expected }) => expected.status === 'closed').length;
+      const initialCount = countClosed();
+      return waitUntil(() =>
+        expect(countClosed()).toBeGreaterThan(initialCount)
+      );
+    }
+
+    async function runKillLoop() {
       try {
         for (let kill = 0; kill < KILLS; kill++) {
+          await waitForClosedEmergency();
           const unanswered = raise(schools[kill % schools.length]);
           await sleep(random.below(600));
           await killAndRestart();
@@ -96,7 +114,7 @@ test(
       { port: Number(aidbell.settings.PORT) },
       createFakeDevice(watcher)
     );
-    await Promise.all([keepKilling(), ...schools.map(keepRescuing)]);
+    await Promise.all([runKillLoop(), ...schools.map(keepRescuing)]);
     // Enough further outages for the last SOS to reach the administrators.
     for (let outage = 0; outage < 3; outage++) await killAndRestart();
 
@@ -105,7 +123,7 @@ test(
         aidbell.as(school.admin)('GET /emergencies/:id', { params: expected });
       expect(await read()).toMatchObject(expected);
       if (expected.status !== 'open') continue;
-      await eventually(async () => {
+      await waitUntil(async () => {
         const { milestones, alerts } = await read();
         expect(milestones.filter(({ type }) => type === 'resent')).toHaveLength(
           1
@@ -120,7 +138,7 @@ test(
     expect(rows.length).toBeGreaterThan(0);
     await phone.rings(...rows);
     // It may ring for the right ones while it is still waiting to reconnect.
-    await eventually(() => {
+    await waitUntil(() => {
       expect(phone.link.state.get()).toBe('live');
       const onPhone = [...phone.board.entries.get().values()].map(
         entry => entry.emergency
@@ -128,14 +146,15 @@ test(
       expect(onPhone.filter(isActive)).toHaveLength(rows.length);
     });
 
+    // The last escalations are saved at the scheduler's first tick.
+    await waitUntil(() =>
+      expect(aidbell.seed(listPendingEscalations)).toEqual([])
+    );
+
     await aidbell.stop('SIGKILL');
     aidbell.seed(db => {
       expect(db.all('SELECT id FROM emergencies')).toHaveLength(stories.length);
-      expect(
-        db.all(
-          'SELECT id FROM callOuts WHERE endedAt IS NULL AND escalationDueAt IS NOT NULL'
-        )
-      ).toEqual([]);
+      expect(listPendingEscalations(db)).toEqual([]);
       expect(db.all('PRAGMA integrity_check')).toEqual([
         { integrity_check: 'ok' },
       ]);

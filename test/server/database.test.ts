@@ -35,7 +35,7 @@ test('a file from a newer release is refused untouched', async () => {
 
 test('a file that has run only some migrations gets the rest, and keeps its rows', async () => {
   const world = await startWorld();
-  const path = join(world.folder, 'older.sqlite');
+  const path = join(world.directory, 'older.sqlite');
   new Sqlite(path)
     .exec(
       `${migrations[0]}; PRAGMA user_version = 1; INSERT INTO users VALUES ('1', 'a@school.example', 0)`

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { ringingAlerts } from '@/contract/rescueRules';
-import { eventually, LINK, phoneOf } from '../support/phone';
+import { LINK, phoneOf } from '../support/phone';
 import { scaled, SEED } from '../support/scale';
 import { startTeam } from '../support/team';
+import { waitUntil } from '../support/waitUntil';
 
 const ROUNDS = scaled(8, 200);
 
@@ -91,7 +92,7 @@ test(
       await Promise.all(calls);
 
       for (const [who, phone] of phones.entries()) {
-        await eventually(() => expectServerState(phone, people[who]));
+        await waitUntil(() => expectServerState(phone, people[who]));
         await phone.linkIs('live');
       }
       await head.attempt(sos, 'accept');

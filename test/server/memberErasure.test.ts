@@ -70,7 +70,7 @@ test("deleting the account erases a removed member's data", async () => {
 });
 
 test('migration 5 erases the data of removed members only if their account is deleted', async () => {
-  const path = join((await startWorld()).folder, 'format4.sqlite');
+  const path = join((await startWorld()).directory, 'format4.sqlite');
   const oldDb = createDb(new Sqlite(path));
   oldDb.connection.exec(migrations.slice(0, 4).join(''));
   oldDb.connection.pragma('user_version = 4');

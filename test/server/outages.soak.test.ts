@@ -8,8 +8,8 @@ import {
   outcomeOf,
   sosAt,
 } from '../support/installation';
-import { eventually } from '../support/phone';
 import { startTeam, states, timeline } from '../support/team';
+import { waitUntil } from '../support/waitUntil';
 
 const WELL = {
   status: 200,
@@ -20,7 +20,7 @@ const WELL = {
 };
 
 function expectHealth({ origin }, expected) {
-  return eventually(async () => {
+  return waitUntil(async () => {
     const response = await fetch(`${origin}/health`);
     expect({
       status: response.status,

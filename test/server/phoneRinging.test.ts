@@ -1,6 +1,7 @@
 import { createFakeDevice } from '../support/fakeDevice';
-import { eventually, LINK, phoneOf, switchOn } from '../support/phone';
+import { LINK, phoneOf, switchOn } from '../support/phone';
 import { startTeam, states } from '../support/team';
+import { waitUntil } from '../support/waitUntil';
 
 const ringsOf = phone =>
   phone.device.ringer.ring.mock.calls.filter(([alarms]) => alarms.length)
@@ -31,7 +32,7 @@ test.each(['android', 'web'])(
 
     await ben.act(sos, 'accept');
     await phone.rings();
-    await eventually(() => expect(carlas.knows(sos).handlerName).toBe('Ben'));
+    await waitUntil(() => expect(carlas.knows(sos).handlerName).toBe('Ben'));
     expect(ringsOf(carlas)).toBe(0);
     expect(phone.proxy.requests.join()).not.toContain(bea.token);
   }
@@ -141,7 +142,7 @@ test('an older reply never overwrites a newer event', async () => {
   await phone.rings(sos);
   phone.proxy.holdReplies(/^GET \/emergencies/);
   const slowSync = phone.loader.sync();
-  await eventually(() => expect(phone.proxy.holding()).toBeGreaterThan(0));
+  await waitUntil(() => expect(phone.proxy.holding()).toBeGreaterThan(0));
 
   await ben.act(sos, 'accept');
   const second = await teacher.raise();
@@ -205,7 +206,7 @@ test('an answer from a notification that does not get through says so, and rings
   const phone = await phoneOf(bea);
   const sos = await teacher.raise();
   await phone.rings(sos);
-  phone.proxy.close();
+  phone.proxy.goOffline();
 
   await phone.device.respond({ emergencyId: sos.id, action: 'accept' });
 
@@ -220,7 +221,7 @@ test('the test alarm comes through the server, yields to an SOS, and stores the 
   expect(phone.testAlarm.phase.get()).toBe('waiting');
 
   await world.advance(10);
-  await eventually(() =>
+  await waitUntil(() =>
     expect(phone.device.ringing).toMatchObject([{ title: 'Test alarm' }])
   );
   const sos = await teacher.raise();

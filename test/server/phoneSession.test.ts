@@ -1,9 +1,10 @@
 import { createFakeDevice } from '../support/fakeDevice';
-import { eventually, LINK, phoneOf, switchOn } from '../support/phone';
+import { LINK, phoneOf, switchOn } from '../support/phone';
 import { startTeam } from '../support/team';
+import { waitUntil } from '../support/waitUntil';
 
 const isWiped = ({ session, device }) =>
-  eventually(() => {
+  waitUntil(() => {
     expect(session.status.get()).toBe('signedOut');
     expect([...device.vault.items, ...device.tools.storage.items]).toEqual([]);
   });
@@ -15,7 +16,7 @@ test('signing in registers the device, and its problems follow it', async () => 
   device.problems = ['permission'];
   const { session } = await switchOn(world, device);
   const reported = problems =>
-    eventually(() =>
+    waitUntil(() =>
       expect(
         world.db.all(
           'SELECT platform, problems FROM devices WHERE memberId = ?',
@@ -42,9 +43,11 @@ test('an offline cold start still knows the person, the school and its time', as
   const before = await phoneOf(bea);
   before.switchOff();
 
-  const phone = await switchOn(world, before.device, proxy => proxy.close());
+  const phone = await switchOn(world, before.device, proxy =>
+    proxy.goOffline()
+  );
 
-  await eventually(() =>
+  await waitUntil(() =>
     expect(phone.profile.member()?.displayName).toBe('Bea')
   );
   expect(phone.profile.me.get().sites).toMatchObject([
@@ -70,7 +73,7 @@ test('signing out ends the session, the ringing and all that was cached', async 
 test('a sign-out made offline reaches the server later', async () => {
   const { world, bea } = await startTeam();
   const offline = await phoneOf(bea);
-  offline.proxy.close();
+  offline.proxy.goOffline();
   await offline.session.signOut();
   expect(offline.session.status.get()).toBe('signedOut');
   offline.switchOff();
@@ -106,7 +109,7 @@ test('a shared phone rings for whoever is signed in now', async () => {
   await phone.session.requestCode(mia.email);
   await phone.session.signIn(mia.email, world.mailbox.codeFor(mia.email));
   await phone.linkIs('live');
-  await eventually(() => expect(phone.loader.state.get().loaded).toBe(true));
+  await waitUntil(() => expect(phone.loader.state.get().loaded).toBe(true));
 
   await teacher.raise('conscious');
   await phone.rings(await teacher.raise('medicine'));
@@ -121,9 +124,7 @@ test('a keychain that cannot be read for a while does not cost the session', asy
     .spyOn(device.vault, 'getItem')
     .mockRejectedValue(new Error('locked'));
   const phone = await switchOn(world, device);
-  await eventually(() =>
-    expect(phone.session.status.get()).not.toBe('loading')
-  );
+  await waitUntil(() => expect(phone.session.status.get()).not.toBe('loading'));
 
   locked.mockRestore();
   device.comeToFront();
@@ -141,7 +142,7 @@ test('a change of roles reaches the open app, and ends its standby', async () =>
 
   await head.ok(`PATCH /members/${bea.id}`, { roles: [] });
 
-  await eventually(() => expect(standBy).toHaveBeenLastCalledWith(null));
+  await waitUntil(() => expect(standBy).toHaveBeenLastCalledWith(null));
 });
 
 test('files travel byte for byte, and a refused download names its cause', async () => {

@@ -1,13 +1,14 @@
 import { createMovableClock } from '@/dev/movableClock';
-import { eventually, LINK, phoneOf, SOS } from '../support/phone';
+import { LINK, phoneOf, SOS } from '../support/phone';
 import { startTeam } from '../support/team';
+import { waitUntil } from '../support/waitUntil';
 
 const HOUR = 3_600_000;
 
 /** The server's clock runs, and the phone's is off by `skew`. */
 async function startTeacher(skew = 0) {
-  const { world, head, teacher } = await startTeam();
-  Object.assign(world.clock, createMovableClock({ start: Date.now() - skew }));
+  const clock = createMovableClock({ start: Date.now() - skew });
+  const { world, head, teacher } = await startTeam({ clock });
   const phone = await phoneOf(teacher);
   return {
     world,
@@ -36,7 +37,7 @@ test.each([HOUR, -HOUR])(
     phone.proxy.mend()();
 
     const response = await refused;
-    await eventually(() => expect(response.statusCode).toBe(410));
+    await waitUntil(() => expect(response.statusCode).toBe(410));
     expect(await records()).toMatchObject([{ id: prompt.id }]);
     expect(sent()).toBe(2);
   }
@@ -81,7 +82,7 @@ test('when nothing comes back, the app later learns that the alarm did go out', 
   phone.proxy.cut();
 
   const [{ id }] = await records();
-  await eventually(() =>
+  await waitUntil(() =>
     expect(phone.lostReplies.wentOut.get()).toMatchObject({
       id,
       status: 'open',
@@ -94,7 +95,7 @@ test('trying again after a lost reply makes no second emergency, but a further S
   const { world, phone, records } = await startTeacher();
   phone.proxy.holdReplies();
   const first = phone.raise().catch(error => error.code);
-  await eventually(async () => expect(await records()).toHaveLength(1));
+  await waitUntil(async () => expect(await records()).toHaveLength(1));
   phone.proxy.cut();
   expect(await first).toMatch(/unreachable|timeout/);
   await phone.linkIs('reconnecting');

@@ -2,9 +2,9 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { startTeam } from '../support/team';
 
-function onDisk({ folder }, text) {
-  return readdirSync(folder).some(file =>
-    readFileSync(join(folder, file)).includes(text)
+function onDisk({ directory }, text) {
+  return readdirSync(directory).some(file =>
+    readFileSync(join(directory, file)).includes(text)
   );
 }
 

@@ -3,16 +3,21 @@ import { connect, createServer } from 'node:net';
 
 const REQUEST_LINE = /^[A-Z]+ \/\S*(?= HTTP\/1\.1\r\n)/;
 
-/** A TCP relay on loopback that can hold traffic back without closing anything. */
-export async function startFaultyProxy(serverPort) {
+/**
+ * A TCP relay on loopback that can delay traffic without closing anything. It
+ * reads `target.port` for each connection; null means that the server is down.
+ */
+export async function startFaultyProxy(target) {
   const sockets = new Set();
   let holds = [];
   let held = [];
+  let isOffline = false;
   const requests = [];
 
   const relay = createServer({ noDelay: true }, client => {
+    if (isOffline || target.port === null) return client.destroy();
     const server = connect({
-      port: serverPort,
+      port: target.port,
       host: '127.0.0.1',
       noDelay: true,
     });
@@ -65,6 +70,11 @@ export async function startFaultyProxy(serverPort) {
     },
     /** Closes every connection. */
     cut: () => sockets.forEach(socket => socket.destroy()),
+    /** Closes all present and future connections, but keeps the port bound. */
+    goOffline() {
+      isOffline = true;
+      proxy.cut();
+    },
     close() {
       relay.close();
       proxy.cut();

@@ -1,9 +1,11 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createInstance } from 'i18next';
 import notifications from '@/locales/en/notifications';
 import { createServices } from '@/services/createServices';
 import { createFakeDevice } from './fakeDevice';
 import { startFaultyProxy } from './faultyProxy';
+import { waitUntil } from './waitUntil';
+
+export { waitUntil as eventually };
 
 export const LINK = /^GET \/socket\.io/;
 export const SOS = /^POST \/emergencies$/;
@@ -18,21 +20,9 @@ i18n.init({
 const running = [];
 afterEach(() => running.splice(0).forEach(phone => phone.switchOff()));
 
-/** Waits until the expectation holds. */
-export async function eventually(expectation) {
-  for (let tries = 3000; ; tries--) {
-    try {
-      return await expectation();
-    } catch (error) {
-      if (tries === 0) throw error;
-      await sleep(10);
-    }
-  }
-}
-
 /** The app's real services, reaching the world through a proxy of their own. */
 export async function switchOn(world, device, prepareProxy = () => {}) {
-  const proxy = await startFaultyProxy(world.port);
+  const proxy = await startFaultyProxy(world);
   prepareProxy(proxy);
   const services = createServices({
     device,
@@ -52,13 +42,13 @@ export async function switchOn(world, device, prepareProxy = () => {}) {
     knows: ({ id }) => services.board.entries.get().get(id)?.emergency,
     /** Waits until exactly these emergencies ring. */
     rings: (...emergencies) =>
-      eventually(() =>
+      waitUntil(() =>
         expect(device.ringing.map(alarm => alarm.emergencyId).sort()).toEqual(
           emergencies.map(({ id }) => id).sort()
         )
       ),
     linkIs: state =>
-      eventually(() => expect(services.link.state.get()).toBe(state)),
+      waitUntil(() => expect(services.link.state.get()).toBe(state)),
     switchOff() {
       stop();
       proxy.close();

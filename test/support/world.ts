@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
 import { createMailbox } from '@/dev/mailbox';
 import { createMovableClock } from '@/dev/movableClock';
@@ -18,17 +17,18 @@ const START = '2027-03-10T09:00:00Z';
 const running = [];
 afterEach(() => Promise.all(running.splice(0).map(world => world.end())));
 
-/** The real server on loopback and a real file, with a clock that stands still. */
+/** The real server on loopback, with a real database file. */
 class World {
-  folder = mkdtempSync(join(tmpdir(), 'aidbell-'));
-  path = join(this.folder, 'aidbell.sqlite');
+  directory = mkdtempSync(join(tmpdir(), 'aidbell-'));
+  path = join(this.directory, 'aidbell.sqlite');
   mailbox = createMailbox();
   logLines = [];
   people = [];
-  port = 0;
+  /** Null while stopped. Each start binds a new port: the old one may be taken. */
+  port = null;
 
-  constructor(now) {
-    this.clock = createMovableClock({ start: now, frozen: true });
+  constructor(clock) {
+    this.clock = clock;
   }
 
   get origin() {
@@ -55,12 +55,13 @@ class World {
       afterApi: app => (this.app = app),
       log: pino({}, { write: line => this.logLines.push(line) }),
     });
-    await once(this.server.http.listen(this.port, '127.0.0.1'), 'listening');
+    await once(this.server.http.listen(0, '127.0.0.1'), 'listening');
     this.port = this.server.http.address().port;
   }
 
   async stop() {
     if (!this.database.open) return;
+    this.port = null;
     await this.server.close();
     this.database.close();
   }
@@ -68,7 +69,6 @@ class World {
   /** `push` is a new gateway afterwards, and sockets must connect again. */
   async restart() {
     await this.stop();
-    await sleep(10);
     await this.start();
     await this.settle();
   }
@@ -76,7 +76,7 @@ class World {
   async end() {
     this.people.forEach(person => person.disconnect());
     await this.stop();
-    rmSync(this.folder, { recursive: true, force: true });
+    rmSync(this.directory, { recursive: true, force: true });
   }
 
   /** Waits until due work is done, and every event has reached its socket. */
@@ -126,9 +126,12 @@ class World {
   }
 }
 
-/** The world ends by itself after the test. */
-export async function startWorld({ now = START } = {}) {
-  const world = new World(now);
+/** Stops by itself after the test. The default `clock` is frozen at `now`. */
+export async function startWorld({
+  now = START,
+  clock = createMovableClock({ start: now, frozen: true }),
+} = {}) {
+  const world = new World(clock);
   running.push(world);
   await world.start();
   return world;
