@@ -66,6 +66,10 @@ export type HelpKind = (typeof HELP_KINDS)[number];
 export const CALL_OUT_KINDS = ['sos', ...HELP_KINDS, ...JOB_KINDS] as const;
 export type CallOutKind = (typeof CALL_OUT_KINDS)[number];
 
+export function isJobKind(kind: CallOutKind): kind is JobKind {
+  return JOB_KINDS.some(jobKind => jobKind === kind);
+}
+
 /** What the timeline records besides the SOS itself and the report's steps. */
 export const MILESTONE_TYPES = [
   'accepted',
@@ -105,6 +109,12 @@ export const DEVICE_PROBLEMS = [
   'dndNotBypassed',
 ] as const;
 export type DeviceProblem = (typeof DEVICE_PROBLEMS)[number];
+
+/** A device with one of these problems counts as having denied notifications. */
+export const NOTIFICATION_PROBLEMS: readonly DeviceProblem[] = [
+  'permission',
+  'channelMuted',
+];
 
 export const LANGUAGES = ['en', 'it'] as const;
 export type Language = (typeof LANGUAGES)[number];

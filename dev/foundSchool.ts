@@ -13,7 +13,7 @@ export interface Person {
   api: ApiClient;
 }
 
-export interface Duties {
+interface Duties {
   roles?: Role[];
   isAdmin?: boolean;
   /** By default, the first site. */
@@ -29,7 +29,7 @@ export interface SchoolPlan {
   timeZone?: string;
 }
 
-export interface FoundedSchool {
+interface FoundedSchool {
   head: Person;
   sites: Site[];
   inviteCode: string;

@@ -1,5 +1,9 @@
 import { useServices } from '@/contexts/ServicesContext';
-import type { DevicePlatform, DeviceProblem } from '@/contract/vocabulary';
+import {
+  NOTIFICATION_PROBLEMS,
+  type DevicePlatform,
+  type DeviceProblem,
+} from '@/contract/vocabulary';
 import type { Checkup } from '@/services/device/types';
 import { useStore } from './useStore';
 
@@ -18,8 +22,9 @@ export function useDeviceHealth(): Health {
     platform: device.tools.platform,
     problems,
     checked: found !== null,
-    notificationsAllowed:
-      !problems.includes('permission') && !problems.includes('channelMuted'),
+    notificationsAllowed: !problems.some(problem =>
+      NOTIFICATION_PROBLEMS.includes(problem)
+    ),
     remedy: health.remedy,
     openSystemSettings: device.checkup.openSystemSettings,
   };

@@ -1,4 +1,4 @@
-export interface Timer {
+interface Timer {
   /** Replaces whatever was waiting. */
   set(delay: number, run: () => void): void;
   clear(): void;

@@ -1,4 +1,4 @@
-export type InTurn = (job: () => Promise<unknown>) => Promise<void>;
+type InTurn = (job: () => Promise<unknown>) => Promise<void>;
 
 /** Runs jobs one after another. A job that fails does not hold up the rest. */
 export function createTurns(): InTurn {

@@ -1,19 +1,31 @@
 import { DateTime } from 'luxon';
 import type { Member } from '@/contract/member';
+import { NOTIFICATION_PROBLEMS } from '@/contract/vocabulary';
 import type { ServerContext } from '../context';
+import type { Db } from '../database/db';
 import { Refusal, invalid } from '../http/refusal';
+import { announceProfileChange } from '../schools/announce';
 
-const DENIED = `EXISTS (SELECT 1 FROM json_each(problems) WHERE value IN ('permission', 'channelMuted'))`;
+/** An SQL condition on a row of `devices`. */
+const NOTIFICATIONS_DENIED = `EXISTS (SELECT 1 FROM json_each(problems)
+  WHERE value IN (${NOTIFICATION_PROBLEMS.map(problem => `'${problem}'`).join()}))`;
 
-/** `until` is the day at whose start, at the school, it ends by itself. */
-export function switchOn(
+function clearDoNotDisturb(db: Db, memberId: string): void {
+  db.run(
+    'UPDATE members SET doNotDisturb = 0, doNotDisturbUntil = NULL WHERE id = ?',
+    memberId
+  );
+}
+
+/** It expires at the start of `endDate`, in the school's time zone. */
+export function enableDoNotDisturb(
   { db, clock, rosters }: ServerContext,
   member: Member,
-  until?: string | null
+  endDate?: string | null
 ): void {
   const { timeZone } = rosters.of(member.schoolId);
-  const endsAt = until
-    ? DateTime.fromISO(until, { zone: timeZone }).toMillis()
+  const endsAt = endDate
+    ? DateTime.fromISO(endDate, { zone: timeZone }).toMillis()
     : null;
   if (endsAt !== null && endsAt <= clock.now())
     throw invalid({ doNotDisturbUntil: 'date' });
@@ -24,47 +36,36 @@ export function switchOn(
   );
 }
 
-export function switchOff(
+export function disableDoNotDisturb(
   { db }: ServerContext,
   member: Member,
   sessionId: string
 ): void {
-  const locked =
+  const isBlocked =
     member.doNotDisturb &&
     member.roles.length > 0 &&
     db.get(
-      `SELECT 1 FROM devices WHERE sessionId = ? AND ${DENIED}`,
+      `SELECT 1 FROM devices WHERE sessionId = ? AND ${NOTIFICATIONS_DENIED}`,
       sessionId
     );
-  if (locked) {
+  if (isBlocked) {
     throw new Refusal('conflict', 'Allow notifications on this device first.', {
       fields: { doNotDisturb: 'invalid' },
     });
   }
-  db.run(
-    'UPDATE members SET doNotDisturb = 0, doNotDisturbUntil = NULL WHERE id = ?',
-    member.id
-  );
+  clearDoNotDisturb(db, member.id);
 }
 
-/** It stays on for as long as every one of a person's devices is denied. */
-export function endExpired({ db, clock, live }: ServerContext): void {
-  const due = db.all<{ id: string; schoolId: string }>(
+/** Skips a member for as long as all their devices deny notifications. */
+export function clearExpiredDoNotDisturb(ctx: ServerContext): void {
+  const { db, clock } = ctx;
+  const members = db.all<{ id: string; schoolId: string }>(
     `SELECT id, schoolId FROM members
      WHERE doNotDisturbUntil <= ?
-       AND (SELECT min(${DENIED}) FROM devices WHERE memberId = members.id) IS NOT 1`,
+       AND (SELECT min(${NOTIFICATIONS_DENIED}) FROM devices WHERE memberId = members.id) IS NOT 1`,
     clock.now()
   );
-  if (!due.length) return;
-  db.transaction(() => {
-    for (const { id } of due)
-      db.run(
-        'UPDATE members SET doNotDisturb = 0, doNotDisturbUntil = NULL WHERE id = ?',
-        id
-      );
-  });
-  for (const { id, schoolId } of due) {
-    live.changed(schoolId, ['me'], [id]);
-    live.changed(schoolId, ['members', 'readiness'], 'administrators');
-  }
+  if (!members.length) return;
+  db.transaction(() => members.forEach(({ id }) => clearDoNotDisturb(db, id)));
+  members.forEach(member => announceProfileChange(ctx, member));
 }

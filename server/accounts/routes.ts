@@ -3,8 +3,13 @@ import { describeFault } from '../health/describeFault';
 import type { Api } from '../http/api';
 import { limit } from '../http/limit';
 import { Refusal } from '../http/refusal';
+import { announceProfileChange } from '../schools/announce';
 import { issueCode, redeemCode } from './codes';
-import { endExpired, switchOff, switchOn } from './doNotDisturb';
+import {
+  clearExpiredDoNotDisturb,
+  disableDoNotDisturb,
+  enableDoNotDisturb,
+} from './doNotDisturb';
 import { describeMe } from './me';
 import { signInMail } from './signInMail';
 import { endSession } from './signOut';
@@ -68,15 +73,16 @@ export function accountRoutes(api: Api, ctx: ServerContext): void {
           body.displayName,
           member.id
         );
-      if (body.doNotDisturb) switchOn(ctx, member, body.doNotDisturbUntil);
-      if (body.doNotDisturb === false) switchOff(ctx, member, sessionId);
+      if (body.doNotDisturb)
+        enableDoNotDisturb(ctx, member, body.doNotDisturbUntil);
+      if (body.doNotDisturb === false)
+        disableDoNotDisturb(ctx, member, sessionId);
     });
-    live.changed(member.schoolId, ['me'], [member.id]);
-    live.changed(member.schoolId, ['members', 'readiness'], 'administrators');
+    announceProfileChange(ctx, member);
     return describeMe(ctx, userId);
   });
 
-  scheduler.every('do-not-disturb', 0, () => endExpired(ctx));
+  scheduler.every('do-not-disturb', 0, () => clearExpiredDoNotDisturb(ctx));
   scheduler.every('expired sign-ins', HOUR_MS, () => {
     db.run('DELETE FROM signInCodes WHERE expiresAt <= ?', clock.now());
     db.run('DELETE FROM sessions WHERE expiresAt <= ?', clock.now());

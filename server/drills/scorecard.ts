@@ -8,6 +8,7 @@ import {
 import { isActive } from '@/contract/rescueRules';
 import { iso } from '../database/instants';
 import type { AlertRow, Rescue } from '../emergencies/record';
+import { groupBy } from '../groupBy';
 import { secondsTo } from '../log/entries';
 import type { Roster } from '../recipients/roster';
 
@@ -88,14 +89,9 @@ function responseOf(alerts: AlertRow[]): Participant['response'] {
 /** A person appears once, however many call-outs alerted them. */
 export function scoreDrill(rescue: Rescue, { byId }: Roster): Scorecard {
   const { emergency } = rescue;
-  const byPerson = new Map<string, AlertRow[]>();
-  for (const alert of rescue.alerts)
-    byPerson.set(alert.memberId, [
-      ...(byPerson.get(alert.memberId) ?? []),
-      alert,
-    ]);
+  const alertsByMember = groupBy(rescue.alerts, alert => alert.memberId);
 
-  const people = [...byPerson].map(([memberId, alerts]): Participant => {
+  const people = [...alertsByMember].map(([memberId, alerts]): Participant => {
     const response = responseOf(alerts);
     return {
       memberId,

@@ -1,8 +1,8 @@
 import type { AlarmPush, NudgePush } from '@/contract/push';
+import { groupBy } from '../groupBy';
 import type { Live } from '../realtime/live';
 import type { Staffer } from '../recipients/roster';
 import type { Draft, Nudge } from './draft';
-import { groupBy } from './groupBy';
 import { View, visibilityRule } from './view';
 
 function stillStaff({ roster }: Draft, memberIds: string[]): Staffer[] {

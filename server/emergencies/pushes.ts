@@ -23,7 +23,7 @@ interface Attempt {
   handles: Set<string>;
 }
 
-export interface Pushes {
+interface Pushes {
   /** Returns at once; the gateway is called afterwards. */
   send(draft: Draft): void;
   stop(): void;

@@ -3,7 +3,7 @@ import { commitTogether, type Unit } from '../database/groupCommit';
 import { Refusal, notFound } from '../http/refusal';
 import { Draft } from './draft';
 import { followUp } from './rules/followUp';
-import { noticesOf } from './rules/notices';
+import { listNotices } from './rules/notices';
 import { saveRescue } from './save';
 import { loadRescue } from './sql';
 
@@ -13,7 +13,7 @@ const PATIENCE_MS = 40;
 const PER_TURN = 16;
 const REPLIES_PER_TURN = 5;
 
-export interface Applied {
+interface Applied {
   draft: Draft;
   /** The rule said no, and the draft shows the state that it met. */
   refusal?: Refusal;
@@ -31,7 +31,7 @@ interface Saved {
   reply(): void;
 }
 
-export interface Queue {
+interface Queue {
   /** `start` gives the new emergency, or an earlier one for a repeat. */
   create(start: () => Draft): Promise<Draft>;
   change(
@@ -83,7 +83,8 @@ export function createQueue(
 
   function apply(emergencyId: string, commands: Command[]): Saved {
     const draft = openDraft(parts, emergencyId);
-    const notices = (): string => noticesOf(draft.rescue, draft.roster).join();
+    const notices = (): string =>
+      listNotices(draft.rescue, draft.roster).join();
     const before = notices();
     for (const command of commands) {
       try {

@@ -1,5 +1,5 @@
 import type { Db } from '../database/db';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import type { AlertRow, EmergencyRow, Rescue } from './record';
 
 /** Inserts a row from its named fields, or updates the columns that change. */

@@ -11,7 +11,7 @@ import { isActive } from '@/contract/rescueRules';
 import { iso } from '../database/instants';
 import type { Roster } from '../recipients/roster';
 import type { AlertRow, MilestoneRow, Rescue, StepRow } from './record';
-import { noticesOf } from './rules/notices';
+import { listNotices } from './rules/notices';
 
 /** Each of these sees all that the one before it sees, and more. */
 const RANK: Record<Visibility, number> = {
@@ -92,7 +92,7 @@ export class View {
       allClearAt: this.from('withoutText', iso(row.allClearAt)),
       arrivalOverdue: !!this.from('withoutText', row.arrivalOverdue),
       notices:
-        this.from('withoutText', noticesOf(this.rescue, this.roster)) ?? [],
+        this.from('withoutText', listNotices(this.rescue, this.roster)) ?? [],
       callOuts: this.list(
         callOuts,
         ({ id, kind, tier, endedAt, answeredById, createdAt }) => ({

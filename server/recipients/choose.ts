@@ -10,7 +10,7 @@ export const ROLES_BY_LEVEL: Record<Level, Role[]> = {
   coordinator: ['coordinator'],
 };
 
-export interface Need {
+interface Need {
   roles: Role[];
   siteId: string;
   at: WallTime;

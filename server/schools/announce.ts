@@ -1,3 +1,4 @@
+import type { Member } from '@/contract/member';
 import type { ServerContext } from '../context';
 
 /** Has these members' open apps, and the administrators', show a change. */
@@ -7,6 +8,15 @@ export function announceStaffChange(
   memberIds: string[] = []
 ): void {
   live.changed(schoolId, ['me', 'emergencies', 'log'], memberIds);
+  live.changed(schoolId, ['members', 'readiness'], 'administrators');
+}
+
+/** Announces a change of the member's display name or do-not-disturb. */
+export function announceProfileChange(
+  { live }: ServerContext,
+  { id, schoolId }: Pick<Member, 'id' | 'schoolId'>
+): void {
+  live.changed(schoolId, ['me'], [id]);
   live.changed(schoolId, ['members', 'readiness'], 'administrators');
 }
 

@@ -12,7 +12,7 @@ interface ShiftMatch {
 }
 
 /** Finds a school's sites and shifts by the names that people type. */
-export interface Directory {
+interface Directory {
   siteNamed(name: string): Site | undefined;
   /** A shift is at the person's own site, unless written as "Morning (Annex)". */
   shiftsIn(cell: string, ownSite: Site): ShiftMatch[];

@@ -10,7 +10,7 @@ import type { StaffList } from './readEntries';
 
 const ROWS_PER_TURN = 250;
 
-export interface Plan {
+interface Plan {
   rows: PlannedRow[];
   problems: ImportProblem[];
 }

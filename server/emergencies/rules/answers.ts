@@ -1,7 +1,7 @@
 import { TIMING } from '@/contract/limits';
 import type { Member } from '@/contract/member';
 import { isActive, openAlerts, ringingAlerts } from '@/contract/rescueRules';
-import type { JobKind } from '@/contract/vocabulary';
+import { isJobKind, type JobKind } from '@/contract/vocabulary';
 import type { Draft } from '../draft';
 import type { AlertRow, CallOutRow } from '../record';
 import { endCallOuts, hasOpenCallOut } from './callOuts';
@@ -88,13 +88,13 @@ function callsFor({ rescue }: Draft, member: Member): CallOutRow[] {
   );
 }
 
-/** Being on the way answers every call to this person that asks for no more. */
-function setOff(draft: Draft, member: Member): void {
-  const answered = callsFor(draft, member)
+/** Ends the member's call-outs, except relief and jobs, which need more than coming. */
+function recordComing(draft: Draft, member: Member): void {
+  const answeredKinds = callsFor(draft, member)
     .map(callOut => callOut.kind)
-    .filter(kind => kind !== 'relief' && kind !== 'aed' && kind !== 'firstAid');
+    .filter(kind => kind !== 'relief' && !isJobKind(kind));
   recordAnswer(draft, member.id, 'accepted');
-  endCallOuts(draft, answered, member.id);
+  endCallOuts(draft, answeredKinds, member.id);
 }
 
 function startJob(draft: Draft, member: Member, kind: JobKind): void {
@@ -111,31 +111,31 @@ export function markSeen(draft: Draft, member: Member): void {
   }
 }
 
-/** Says yes to whatever this person is being called for. */
+/** Accepts every open call-out that alerts `member`. */
 export function accept(draft: Draft, member: Member): void {
   const { emergency, callOuts, handlers } = draft.rescue;
-  const inCharge =
+  const isHandler =
     emergency.status === 'accepted' && emergency.handlerId === member.id;
   const wonLaterCall =
     hasAnswered(draft, member, 'accepted') &&
     callOuts.some(callOut => callOut.answeredById === member.id) &&
     !handlers.some(({ memberId }) => memberId === member.id);
-  const calls = callsFor(draft, member).map(callOut => callOut.kind);
-  if (inCharge || (wonLaterCall && !calls.length)) return;
+  const callOutKinds = callsFor(draft, member).map(callOut => callOut.kind);
+  if (isHandler || (wonLaterCall && !callOutKinds.length)) return;
   permit(draft, member, 'accept');
 
-  const jobs = calls.filter(kind => kind === 'aed' || kind === 'firstAid');
-  if (emergency.status === 'open' || calls.includes('relief'))
+  const jobKinds = callOutKinds.filter(isJobKind);
+  if (emergency.status === 'open' || callOutKinds.includes('relief'))
     putInCharge(draft, member);
-  else if (!jobs.length) return comeToo(draft, member);
-  setOff(draft, member);
-  jobs.forEach(kind => startJob(draft, member, kind));
+  else if (!jobKinds.length) return comeToo(draft, member);
+  recordComing(draft, member);
+  jobKinds.forEach(kind => startJob(draft, member, kind));
 }
 
 export function comeToo(draft: Draft, member: Member): void {
   if (hasAnswered(draft, member, 'accepted')) return;
   permit(draft, member, 'coming');
-  setOff(draft, member);
+  recordComing(draft, member);
   coverFirstAid(draft, member.id);
   draft.mark('coming', member.id);
 }
@@ -154,7 +154,7 @@ export function takeJob(
   permit(draft, member, `job.${kind}`);
   // While nobody is in charge, the others must keep ringing.
   if (emergency.status === 'open') recordAnswer(draft, member.id, 'accepted');
-  else setOff(draft, member);
+  else recordComing(draft, member);
   startJob(draft, member, kind);
 }
 
@@ -179,5 +179,5 @@ export function takeOver(draft: Draft, member: Member): void {
   if (status === 'accepted' && handlerId === member.id) return;
   permit(draft, member, 'takeOver');
   putInCharge(draft, member);
-  setOff(draft, member);
+  recordComing(draft, member);
 }

@@ -1,6 +1,6 @@
 import type { Notice } from '@/contract/emergency';
 import { isActive } from '@/contract/rescueRules';
-import type { JobKind, Tier } from '@/contract/vocabulary';
+import { isJobKind, type JobKind, type Tier } from '@/contract/vocabulary';
 import type { Roster } from '../../recipients/roster';
 import type { CallOutRow, Rescue } from '../record';
 import { alertsOf, noneCanCome, openCallOuts } from './callOuts';
@@ -18,15 +18,13 @@ function hasGoneUnanswered(rescue: Rescue, callOut: CallOutRow): boolean {
 }
 
 /** What the people at the scene must know about the help that is not coming. */
-export function noticesOf(rescue: Rescue, roster: Roster): Notice[] {
+export function listNotices(rescue: Rescue, roster: Roster): Notice[] {
   if (!isActive(rescue.emergency)) return [];
-  const calls = openCallOuts(rescue).filter(
-    ({ kind }) => kind !== 'aed' && kind !== 'firstAid'
-  );
-  const wentTo = (tier: Tier): boolean =>
-    calls.some(callOut => callOut.tier === tier);
+  const callOuts = openCallOuts(rescue).filter(({ kind }) => !isJobKind(kind));
+  const hasTier = (tier: Tier): boolean =>
+    callOuts.some(callOut => callOut.tier === tier);
 
-  function jobNotice(
+  function getJobNotice(
     kind: JobKind,
     noOfficer: Notice,
     notTaken: Notice
@@ -43,13 +41,13 @@ export function noticesOf(rescue: Rescue, roster: Roster): Notice[] {
   }
 
   const notices: (Notice | false)[] = [
-    wentTo('nobody') && 'nobodyAlerted',
-    calls.some(callOut => hasGoneUnanswered(rescue, callOut)) &&
+    hasTier('nobody') && 'nobodyAlerted',
+    callOuts.some(callOut => hasGoneUnanswered(rescue, callOut)) &&
       'nobodyAnswered',
-    wentTo('administrators') && 'noResponderOnDuty',
-    jobNotice('aed', 'noAedOfficer', 'sendForAed'),
-    jobNotice('firstAid', 'noFirstAider', 'sendForFirstAider'),
-    wentTo('offShift') && 'offShiftOnly',
+    hasTier('administrators') && 'noResponderOnDuty',
+    getJobNotice('aed', 'noAedOfficer', 'sendForAed'),
+    getJobNotice('firstAid', 'noFirstAider', 'sendForFirstAider'),
+    hasTier('offShift') && 'offShiftOnly',
   ];
   return notices.filter(notice => notice !== false);
 }

@@ -5,7 +5,7 @@ import { startServiceWorker } from './serviceWorker';
 
 type Kind = 'alarm' | 'nudge' | 'warning';
 
-export interface SystemNotifications {
+interface SystemNotifications {
   onResponse(listener: (response: NotificationResponse) => void): void;
   /** Replaces all those of that kind. */
   show(kind: Kind, messages: (Message & Partial<AlarmMessage>)[]): void;
