@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { Topic } from '@/contract/events';
+import { connectRinger } from './alarm/connectRinger';
 import { createResponses, type Responses } from './alarm/responses';
 import { createRinging, type Ringing } from './alarm/ringing';
 import { createSignals, type Signals } from './alarm/signals';
 import { keepStandingBy } from './alarm/standby';
 import { createTestAlarm, type TestAlarm } from './alarm/testAlarm';
-import { alarmMessage, nudgeMessage, testMessage } from './alarm/wording';
 import { createApiClient, type ApiClient } from './api/client';
 import { createServerClock, type ServerClock } from './api/serverClock';
-import type { AlarmMessage, Device } from './device/types';
+import type { Device } from './device/types';
 import { createDeviceHealth, type DeviceHealth } from './deviceHealth';
 import { createBoard, type Board } from './emergencies/board';
 import { followEvents } from './emergencies/followEvents';
@@ -20,7 +20,7 @@ import { watchForOutdated } from './outdated';
 import { createProfile, type Profile } from './session/profile';
 import { createSession, type Session } from './session/session';
 import { createUserValues, type UserValues } from './session/userValues';
-import { createStore, onChange } from './store';
+import { createStore } from './store';
 import type { Channel, Readable, Release } from './store';
 
 export interface Services {
@@ -75,14 +75,7 @@ export function createServices({ device, serverUrl, t }: Setting): Services {
   const testAlarm = createTestAlarm(api, signals, token);
   const responses = createResponses(session, loader, ringer, t);
   keepStandingBy(device, link, profile, values, t);
-
-  function toRing(): AlarmMessage[] {
-    const alarms = ringing.alarms.get().map(alarm => alarmMessage(t, alarm));
-    const testing = alarms.length === 0 && testAlarm.sounding.get();
-    return testing ? [testMessage(t)] : alarms;
-  }
-  onChange([ringing.alarms, testAlarm.sounding], toRing, ringer.ring);
-  signals.nudges.subscribe(nudge => ringer.nudge(nudgeMessage(t, nudge)));
+  connectRinger(ringer, ringing, testAlarm, signals, t);
 
   const outdated = watchForOutdated(link);
   outdated.subscribe(topics => {

@@ -1,35 +1,14 @@
-import type { AlarmPush, NudgePush } from '@/contract/push';
 import { groupBy } from '../groupBy';
 import type { Live } from '../realtime/live';
 import type { Staffer } from '../recipients/roster';
-import type { Draft, Nudge } from './draft';
+import type { Draft } from './draft';
+import { createNudgePayload } from './pushPayloads';
 import { View, visibilityRule } from './view';
 
 function stillStaff({ roster }: Draft, memberIds: string[]): Staffer[] {
   return memberIds
     .map(id => roster.byId.get(id)!)
     .filter(person => person.active);
-}
-
-function pushText({
-  rescue: { emergency, siteName },
-}: Draft): Omit<AlarmPush, 'type' | 'callOutId'> {
-  return {
-    emergencyId: emergency.id,
-    version: emergency.version,
-    level: emergency.medicine ? null : emergency.level,
-    siteName,
-    note: emergency.note,
-    drill: !!emergency.drill,
-  };
-}
-
-export function alarmPayload(draft: Draft, callOutId: string): AlarmPush {
-  return { type: 'alarm', callOutId, ...pushText(draft) };
-}
-
-export function nudgePayload(draft: Draft, { id, kind }: Nudge): NudgePush {
-  return { type: 'nudge', id, kind, ...pushText(draft) };
 }
 
 /** Rings the open apps of the people whom a saved change alerts. */
@@ -91,7 +70,7 @@ export function announceChanges(live: Live, draft: Draft): void {
     live.emit(
       stillStaff(draft, nudge.memberIds),
       'signal',
-      nudgePayload(draft, nudge)
+      createNudgePayload(draft, nudge)
     );
   }
 }

@@ -5,8 +5,8 @@ import { sendPush } from '../devices/sendPush';
 import { deviceByHandle, pushTargets } from '../devices/sql';
 import { describeFault } from '../health/describeFault';
 import type { Delivery } from '../ports';
-import { alarmPayload, nudgePayload } from './announce';
 import type { Draft } from './draft';
+import { createAlarmPayload, createNudgePayload } from './pushPayloads';
 import type { PushResult } from './rules/reach';
 
 /** A gateway that reports nothing for this long has not delivered. */
@@ -115,12 +115,16 @@ export function createPushes(
   return {
     send(draft) {
       for (const { memberId, callOutId } of draft.toRing)
-        post(() => ring(memberId, alarmPayload(draft, callOutId)));
+        post(() => ring(memberId, createAlarmPayload(draft, callOutId)));
       for (const nudge of draft.nudges) {
         for (const memberId of nudge.memberIds) {
           post(() =>
             pushTargets(db, memberId).forEach(device =>
-              sendPush(push, device.pushHandle, nudgePayload(draft, nudge))
+              sendPush(
+                push,
+                device.pushHandle,
+                createNudgePayload(draft, nudge)
+              )
             )
           );
         }

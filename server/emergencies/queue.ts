@@ -1,14 +1,14 @@
 import type { ServerParts } from '../parts';
 import { commitTogether, type Unit } from '../database/groupCommit';
-import { Refusal, notFound } from '../http/refusal';
-import { Draft } from './draft';
+import { Refusal } from '../http/refusal';
+import type { Draft } from './draft';
+import { openDraft } from './openDraft';
 import { followUp } from './rules/followUp';
 import { listNotices } from './rules/notices';
 import { saveRescue } from './save';
-import { loadRescue } from './sql';
 
 /** How long receipts and "seen" wait for others to share their commit. */
-const PATIENCE_MS = 40;
+const BATCH_DELAY_MS = 40;
 /** Emergencies changed in one turn of the event loop; new ones never wait. */
 const PER_TURN = 16;
 const REPLIES_PER_TURN = 5;
@@ -37,21 +37,10 @@ interface Queue {
   change(
     emergencyId: string,
     rule: Command['rule'],
-    pace?: 'urgent' | 'patient'
+    priority?: 'immediate' | 'batched'
   ): Promise<Applied>;
   /** Saves all that waits. */
   drain(): void;
-}
-
-type Parts = Pick<ServerParts, 'db' | 'clock' | 'rosters'>;
-
-export function openDraft(
-  { db, clock, rosters }: Parts,
-  emergencyId: string
-): Draft {
-  const rescue = loadRescue(db, emergencyId);
-  if (!rescue) throw notFound();
-  return new Draft(rescue, rosters.of(rescue.emergency.schoolId), clock.now());
 }
 
 /** A reply can list hundreds of alerts, and an SOS must get between them. */
@@ -67,14 +56,14 @@ function replyInTurns(draft: Draft, commands: Command[]): void {
  * load, one commit and one announcement.
  */
 export function createQueue(
-  parts: Parts,
+  parts: ServerParts,
   announce: (drafts: Draft[]) => void
 ): Queue {
   const creations: Unit<Saved>[] = [];
   const waiting = new Map<string, Command[]>();
   const ready = new Set<string>();
   let turn: NodeJS.Immediate | undefined;
-  let patience: NodeJS.Timeout | undefined;
+  let batchTimer: NodeJS.Timeout | undefined;
 
   function save(draft: Draft): void {
     followUp(draft);
@@ -131,9 +120,9 @@ export function createQueue(
     turn ??= setImmediate(takeTurn);
   }
 
-  function losePatience(): void {
-    clearTimeout(patience);
-    patience = undefined;
+  function flushBatch(): void {
+    clearTimeout(batchTimer);
+    batchTimer = undefined;
     for (const id of waiting.keys()) ready.add(id);
     scheduleTurn();
   }
@@ -151,20 +140,20 @@ export function createQueue(
         });
         scheduleTurn();
       }),
-    change: (emergencyId, rule, pace = 'urgent') =>
+    change: (emergencyId, rule, priority = 'immediate') =>
       new Promise((resolve, reject) => {
         const command = { rule, resolve, reject };
         if (!waiting.get(emergencyId)?.push(command))
           waiting.set(emergencyId, [command]);
-        if (pace === 'patient')
-          patience ??= setTimeout(losePatience, PATIENCE_MS);
+        if (priority === 'batched')
+          batchTimer ??= setTimeout(flushBatch, BATCH_DELAY_MS);
         else {
           ready.add(emergencyId);
           scheduleTurn();
         }
       }),
     drain() {
-      losePatience();
+      flushBatch();
       while (ready.size || creations.length) takeTurn();
     },
   };

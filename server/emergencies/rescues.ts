@@ -2,23 +2,18 @@ import type { Emergency, SosRequest } from '@/contract/emergency';
 import { ERROR_STATUS } from '@/contract/errors';
 import type { Member } from '@/contract/member';
 import type { ServerParts } from '../parts';
-import { iso } from '../database/instants';
 import { describeFault } from '../health/describeFault';
-import { Refusal, invalid, notFound } from '../http/refusal';
+import { Refusal, notFound } from '../http/refusal';
 import { announceAlarms, announceChanges } from './announce';
 import type { Draft } from './draft';
+import { openDraft } from './openDraft';
 import { createPushes } from './pushes';
-import { createQueue, openDraft } from './queue';
+import { createQueue } from './queue';
 import { markSeen } from './rules/answers';
-import { giveWay, raiseSos } from './rules/calls';
+import { giveWay } from './rules/calls';
 import { recordContact, recordPush, ringOwed } from './rules/reach';
-import {
-  activeDrillIds,
-  dueIds,
-  idOfRequest,
-  idsNotReaching,
-  idsOwingPushes,
-} from './sql';
+import { createSosDraft } from './sos';
+import { activeDrillIds, dueIds, idsNotReaching, idsOwingPushes } from './sql';
 import { viewFor } from './view';
 
 export const ESCALATION_TASK = 'escalation';
@@ -59,42 +54,20 @@ export function createRescues(parts: ServerParts): Rescues {
     drafts.forEach(pushes.send);
   });
   const pushes = createPushes(parts, result =>
-    inPassing(result.emergencyId, draft => recordPush(draft, result))
+    queueBackgroundChange(result.emergencyId, draft =>
+      recordPush(draft, result)
+    )
   );
 
-  function inPassing(emergencyId: string, rule: (draft: Draft) => void): void {
-    queue.change(emergencyId, rule, 'patient').catch(error => {
+  function queueBackgroundChange(
+    emergencyId: string,
+    rule: (draft: Draft) => void
+  ): void {
+    queue.change(emergencyId, rule, 'batched').catch(error => {
       if (error instanceof Refusal || owingPushes.has(emergencyId)) return;
       log.error({ fault: describeFault(error) }, 'receipt not saved');
       owingPushes.add(emergencyId);
     });
-  }
-
-  function start(requester: Member, sos: SosRequest, drill: boolean): Draft {
-    const earlier =
-      sos.requestId && idOfRequest(db, requester.id, sos.requestId);
-    if (earlier) return openDraft(parts, earlier);
-
-    const now = clock.now();
-    if (sos.expiresAt && Date.parse(sos.expiresAt) < now) {
-      throw new Refusal(
-        'expired',
-        'The SOS arrived too late, and nobody was alerted.',
-        { serverTime: iso(now) }
-      );
-    }
-    const site = db.get<{ name: string; archived: number }>(
-      'SELECT name, archived FROM sites WHERE id = ? AND schoolId = ?',
-      sos.siteId,
-      requester.schoolId
-    );
-    if (!site || site.archived)
-      throw invalid({ siteId: site ? 'archived' : 'unknown' });
-    return raiseSos(
-      { ...sos, requester, siteName: site.name, drill },
-      rosters.of(requester.schoolId),
-      now
-    );
   }
 
   scheduler.every(ESCALATION_TASK, 0, async () => {
@@ -109,10 +82,12 @@ export function createRescues(parts: ServerParts): Rescues {
 
   return {
     async raise(requester, sos, { drill } = { drill: false }) {
-      const draft = await queue.create(() => start(requester, sos, drill));
+      const draft = await queue.create(() =>
+        createSosDraft(parts, requester, sos, drill)
+      );
       if (draft.isNew && !drill)
         activeDrillIds(db, requester.schoolId).forEach(id =>
-          inPassing(id, giveWay)
+          queueBackgroundChange(id, giveWay)
         );
       return viewFor(draft.rescue, draft.roster, requester);
     },
@@ -139,13 +114,13 @@ export function createRescues(parts: ServerParts): Rescues {
           requireSchool(draft, member);
           markSeen(draft, member);
         },
-        'patient'
+        'batched'
       );
       if (refusal) throw refusal;
     },
     reached(schoolId, memberId, at) {
       for (const id of idsNotReaching(db, schoolId, memberId, at))
-        inPassing(id, draft => recordContact(draft, memberId));
+        queueBackgroundChange(id, draft => recordContact(draft, memberId));
     },
     stopPushing: pushes.stop,
     drain: queue.drain,

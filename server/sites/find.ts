@@ -15,17 +15,31 @@ export function openSitesOf(db: Db, schoolId: string): Site[] {
   return sitesOf(db, schoolId).filter(site => !site.archived);
 }
 
-/** Checks the site in a request's field, if it has one. */
+/** Throws a validation error for `field` if site `id` is unknown or archived. */
+export function getOpenSiteName(
+  db: Db,
+  schoolId: string,
+  field: string,
+  id: string
+): string {
+  const site = db.get<{ name: string; archived: number }>(
+    'SELECT name, archived FROM sites WHERE id = ? AND schoolId = ?',
+    id,
+    schoolId
+  );
+  if (!site || site.archived)
+    throw invalid({ [field]: site ? 'archived' : 'unknown' });
+  return site.name;
+}
+
+/** Validates the site `id` of an optional request `field`. */
 export function requireOpenSite(
   db: Db,
   schoolId: string,
   field: string,
   id: string | undefined
 ): void {
-  if (id === undefined) return;
-  const site = sitesOf(db, schoolId).find(other => other.id === id);
-  if (!site || site.archived)
-    throw invalid({ [field]: site ? 'archived' : 'unknown' });
+  if (id !== undefined) getOpenSiteName(db, schoolId, field, id);
 }
 
 /** Two sites of one name could not be told apart when raising an SOS. */
