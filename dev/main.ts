@@ -5,7 +5,7 @@ import { pageRoutes } from './page/routes';
 import { exitWith, runDevServer } from './runDevServer';
 
 async function main(): Promise<void> {
-  const server = await runDevServer();
+  const server = await runDevServer('data/dev.sqlite');
   console.log('Preparing the app. The first time takes a minute or two.');
   const [metroUrl] = await Promise.all([
     process.env.METRO_URL ??

@@ -2,11 +2,13 @@ import { pino } from 'pino';
 import { startDevServer, type DevServer } from './startDevServer';
 
 /** Starts the dev server as the environment says, until a signal ends it. */
-export async function runDevServer(): Promise<DevServer> {
+export async function runDevServer(
+  defaultDatabasePath: string
+): Promise<DevServer> {
   const server = await startDevServer({
     port: Number(process.env.PORT || 3000),
     host: process.env.HOST || undefined,
-    databasePath: process.env.DATABASE_PATH || 'data/dev.sqlite',
+    databasePath: process.env.DATABASE_PATH || defaultDatabasePath,
     publicUrl: process.env.PUBLIC_URL || undefined,
     log: pino({ level: 'warn' }),
   });
