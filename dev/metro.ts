@@ -26,7 +26,6 @@ export async function startMetro({ lan }: { lan: boolean }): Promise<string> {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
-        AIDBELL_SERVER_URL: process.env.PUBLIC_URL,
       },
     }
   );
