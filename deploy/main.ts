@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
+import type { Database } from 'better-sqlite3';
 import { pino } from 'pino';
 import { createServer, type AidbellServer } from '@/server/createServer';
 import { openDatabase } from '@/server/database/open';
@@ -17,6 +18,18 @@ import { serveWebApp } from './webApp';
 /** After a restart every device reconnects at once, and an SOS among them. */
 const BACKLOG = 16_384;
 
+/** SQLite's own errors name neither the setting nor the file. */
+function openConfiguredDatabase(databasePath: string): Database {
+  try {
+    mkdirSync(dirname(databasePath), { recursive: true });
+    return openDatabase(databasePath);
+  } catch (error) {
+    throw new Error(
+      `Cannot open DATABASE_PATH (${databasePath}): ${(error as Error).message}`
+    );
+  }
+}
+
 runCommand(async () => {
   const settings = readSettings();
   const { DATABASE_PATH, PUBLIC_URL, HOST: host, PORT: port } = settings;
@@ -31,8 +44,7 @@ runCommand(async () => {
   });
 
   const webApp = serveWebApp(`${dirname(__dirname)}/web`);
-  mkdirSync(dirname(DATABASE_PATH), { recursive: true });
-  const database = openDatabase(DATABASE_PATH);
+  const database = openConfiguredDatabase(DATABASE_PATH);
   // In KiB. The system caches the file too, so the driver's 16 MB is waste.
   database.pragma('cache_size = -2000');
   const server: AidbellServer = createServer({

@@ -1,10 +1,12 @@
 import {
   chmodSync,
+  chownSync,
   copyFileSync,
   existsSync,
   mkdirSync,
   renameSync,
   rmSync,
+  statSync,
 } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -27,6 +29,13 @@ function isInUse(path: string): boolean {
   }
 }
 
+/** A file that root creates would be unreadable to the server's account. */
+function copyOwnership(sourcePath: string, targetPath: string): void {
+  if (process.getuid?.() !== 0 || !existsSync(sourcePath)) return;
+  const { uid, gid } = statSync(sourcePath);
+  chownSync(targetPath, uid, gid);
+}
+
 runCommand(() => {
   const [backup] = process.argv.slice(2);
   if (!backup) throw new Error('Name the backup: npm run restore -- FILE');
@@ -39,6 +48,7 @@ runCommand(() => {
     copyFileSync(backup, incoming);
     chmodSync(incoming, 0o600);
     verifyBackup(incoming);
+    copyOwnership(path, incoming);
   } catch (error) {
     rmSync(incoming, { force: true });
     throw new Error(`${backup} was not restored: ${(error as Error).message}`);

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import {
+  chownSync,
   existsSync,
   readFileSync,
   readdirSync,
@@ -14,6 +15,8 @@ import { seedSchool } from '@/bench/support/seedSchool';
 import { installAidbell, keep, sosAt } from '../support/installation';
 import { eventually } from '../support/phone';
 import { states } from '../support/team';
+
+const testAsRoot = process.getuid?.() === 0 ? test : test.skip;
 
 function run(aidbell, script, args = [], env = aidbell.settings) {
   return spawnSync(
@@ -67,6 +70,17 @@ describe('settings', () => {
     const { status, stderr } = run(aidbell, 'main');
     expect(status).toBe(1);
     expect(stderr).toMatch(new RegExp(`${name} (must|is set)`));
+  });
+
+  test('a database that cannot be opened is reported with its path', async () => {
+    const aidbell = await installAidbell();
+    writeFileSync(aidbell.databasePath, 'This is not a SQLite file.');
+    expect(run(aidbell, 'main')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(
+        `DATABASE_PATH (${aidbell.databasePath})`
+      ),
+    });
   });
 });
 
@@ -205,6 +219,17 @@ describe('backups', () => {
       await raise('After the restore');
     }
   );
+
+  testAsRoot("restored by root keep the database's owner", async () => {
+    const { aidbell } = await startSchool();
+    const backupPath = run(aidbell, 'backup').stdout.trim();
+    await aidbell.stop();
+    const serviceAccount = { uid: 1234, gid: 1234 };
+    chownSync(aidbell.databasePath, serviceAccount.uid, serviceAccount.gid);
+
+    expect(run(aidbell, 'restore', [backupPath]).status).toBe(0);
+    expect(statSync(aidbell.databasePath)).toMatchObject(serviceAccount);
+  });
 
   test('are not taken where they would fill the disk', async () => {
     const { aidbell, backups } = await startSchool();
