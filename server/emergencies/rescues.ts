@@ -44,7 +44,7 @@ function requireSchool({ rescue }: Draft, member: Member): void {
 }
 
 export function createRescues(parts: ServerParts): Rescues {
-  const { db, clock, live, log, rosters, scheduler } = parts;
+  const { db, clock, live, log, scheduler } = parts;
   // Left over from before the start, or from a result that could not be saved.
   const owingPushes = new Set(idsOwingPushes(db));
 
