@@ -48,6 +48,13 @@ const DAYS_AGO = [
   131, 118, 104, 97, 90, 76, 69, 61, 55, 47, 40, 33, 26, 19, 12, 8, 5, 2, 1,
 ];
 
+const DAY_MS = 86_400_000;
+
+/** A timestamp that precedes every emergency of `playHistory`. */
+export function getHistoryStart(): number {
+  return Date.now() - (Math.max(...DAYS_AGO) + 1) * DAY_MS;
+}
+
 /** Acts out a term's emergencies with the clock turned back. */
 export async function playHistory(
   { clock }: DevServer,
@@ -103,7 +110,7 @@ export async function playHistory(
     await api('POST /devices', { body: { platform: 'android' } });
   }
   for (const [index, daysAgo] of DAYS_AGO.entries()) {
-    const day = new Date(Date.now() - daysAgo * 86_400_000);
+    const day = new Date(Date.now() - daysAgo * DAY_MS);
     clock.set(day.setHours(8 + ((index * 3) % 8), (index * 23) % 60));
     await play(index);
   }

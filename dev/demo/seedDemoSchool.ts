@@ -1,7 +1,7 @@
 import { EVERY_DAY, foundSchool, type Person } from '../foundSchool';
 import type { DevServer } from '../startDevServer';
 import { addExpiries } from './expiries';
-import { playHistory } from './history';
+import { getHistoryStart, playHistory } from './history';
 import { HEAD_TEACHER, SCHOOL, SITES, STAFF } from './school';
 
 const SHIFTS = [
@@ -13,6 +13,8 @@ const SHIFTS = [
 export async function seedDemoSchool(server: DevServer): Promise<void> {
   if (server.context.db.get('SELECT 1 FROM schools')) return;
 
+  // The change log lists entries in insertion order, so setup is dated first.
+  server.clock.set(getHistoryStart());
   const { head, sites, hire } = await foundSchool(server, {
     name: SCHOOL,
     head: HEAD_TEACHER,
