@@ -20,6 +20,7 @@ import { fetchAhead, LogDetail, Scorecard, StaffImport } from './lazyScreens';
 import { LINKS } from './links';
 import { Tabs } from './Tabs';
 import type { StackParams } from './types';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -56,6 +57,7 @@ export function MemberRoutes({
   children: ReactNode;
 }): ReactElement {
   const theme = useAppTheme();
+  const stackOptions = useStackOptions();
   const { isAdmin } = useMe().member;
   const [ready, setReady] = useState(false);
   useEffect(() => fetchAhead(), []);
@@ -72,10 +74,7 @@ export function MemberRoutes({
         <UnderLayers>
           <Stack.Navigator
             screenLayout={guardScreen}
-            screenOptions={{
-              headerShown: false,
-              animation: theme.animation.scale ? 'default' : 'none',
-            }}
+            screenOptions={stackOptions}
           >
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen

@@ -11,7 +11,7 @@ export const LINKS: LinkingOptions<StackParams> = {
         screens: {
           Home: 'home',
           Log: 'log',
-          Admin: 'admin/:section?',
+          Admin: { path: 'admin', screens: { AdminSection: ':section?' } },
           Settings: 'settings',
         },
       },

@@ -14,10 +14,14 @@ export type AdminSection =
   | 'reports'
   | 'privacy';
 
+export type AdminStackParams = {
+  AdminSection: { section?: AdminSection } | undefined;
+};
+
 export type TabParams = {
   Home: undefined;
   Log: undefined;
-  Admin: { section?: AdminSection } | undefined;
+  Admin: NavigatorScreenParams<AdminStackParams> | undefined;
   Settings: undefined;
 };
 

@@ -4,6 +4,7 @@ import { useLinkingURL } from 'expo-linking';
 import { aMe } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
 import { refusal, unreachable } from './support/scriptedServer';
+import { queryTab } from './support/tabs';
 
 jest.mock('expo-linking', () => ({ useLinkingURL: jest.fn() }));
 beforeEach(() => useLinkingURL.mockReturnValue(null));
@@ -13,7 +14,6 @@ const signInReplies = {
   'POST /auth/session': { token: 'token' },
 };
 const outsider = () => ({ ...aMe(), member: null, school: null, sites: [] });
-const home = () => screen.queryByRole('tab', { name: 'Home' });
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -55,7 +55,7 @@ test('a slow sign-in shows progress, gives up after 10 seconds and offers a retr
   await type('Sign-in code', '123 456');
   await press('Sign in');
   await pass(1_000);
-  expect(home()).toBeOnTheScreen();
+  expect(queryTab('Home')).toBeOnTheScreen();
 });
 
 test('a refused session returns to Sign-in', async () => {
@@ -80,7 +80,7 @@ test('a sign-in link that met no connection keeps its code for the retry', async
     { body },
     { body },
   ]);
-  expect(home()).toBeOnTheScreen();
+  expect(queryTab('Home')).toBeOnTheScreen();
 });
 
 test('Join school keeps its text across Create school and a refusal', async () => {

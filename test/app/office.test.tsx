@@ -7,6 +7,7 @@ import {
   uuid,
 } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
+import { openTab } from './support/tabs';
 
 const night = {
   id: uuid(20),
@@ -41,7 +42,7 @@ async function openSection(name, replies) {
       ...replies,
     },
   });
-  await press('Admin', 'tab');
+  await openTab('Admin');
   await press(name);
   return app;
 }

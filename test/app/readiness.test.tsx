@@ -2,15 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { aMe, NOW, SITE_ID, uuid } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
 import { unreachable } from './support/scriptedServer';
+import { openTab } from './support/tabs';
 
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
   await pass(10_000);
 }
 
 async function openSection(name, replies) {
   const app = await renderApp({ me: aMe({ isAdmin: true }), replies });
-  await press('Admin', 'tab');
+  await openTab('Admin');
   await pass(10_000);
   await press(name);
   await pass(1000);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { aMe, NOW, SITE_ID, uuid } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
 import { unreachable } from './support/scriptedServer';
+import { openTab } from './support/tabs';
 
 const row = {
   id: uuid(100),
@@ -16,14 +17,14 @@ const row = {
   durationSeconds: 245,
 };
 
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
   await pass(10_000);
 }
 
 test('a Log that never loaded offers Retry, then lists its rows with drills marked', async () => {
   const { server } = await renderApp({ replies: { 'GET /log': unreachable } });
-  await press('Log', 'tab');
+  await openTab('Log');
   await pass(10_000);
   expect(screen.queryByText('No emergencies yet')).toBeNull();
 
@@ -60,7 +61,7 @@ test('Reports chart years once the months no longer fit the phone', async () => 
       },
     },
   });
-  await press('Admin', 'tab');
+  await openTab('Admin');
   await press(/^Reports/);
   await pass(1000);
   fireEvent(screen.getByTestId('chart-area'), 'layout', {

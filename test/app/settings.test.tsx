@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { aMe } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
 import { refusal, unreachable } from './support/scriptedServer';
+import { openTab, queryTab } from './support/tabs';
 
 const quiet = () => screen.getByRole('switch', { name: /Do not disturb/ });
 
@@ -13,7 +14,7 @@ async function press(name, role = 'button') {
 
 async function openSettings(options) {
   const app = await renderApp(options);
-  await press('Settings', 'tab');
+  await openTab('Settings');
   return app;
 }
 
@@ -95,7 +96,7 @@ test('a form shows a failed save and a refused field, and asks before losing tex
     replies: { 'PATCH /me': unreachable },
   });
   await press('Change your name');
-  expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+  expect(queryTab('Home')).toBeNull();
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Beatrice');
   await press('Save');
   expect(screen.getByText(/cannot be reached/)).toBeOnTheScreen();

@@ -1,48 +1,72 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { AdminSection, TabParams } from '@/app/routes/types';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AdminSection, AdminStackParams } from '@/app/routes/types';
 import { Screen } from '@/components/Screen';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useMe';
 import { SectionColumn } from './components/SectionColumn';
 import { SectionGrid } from './components/SectionGrid';
 import { SECTIONS } from './sections';
 
-/** A phone shows the sections or one of them; a desktop shows both. */
+/** The `section` route parameter comes from the URL, so it is unvalidated. */
+function isSection(value: string | undefined): value is AdminSection {
+  return value !== undefined && Object.hasOwn(SECTIONS, value);
+}
+
+/** A phone shows the menu or one section; a wide window shows both. */
 export default function AdminScreen({
   route,
   navigation,
-}: BottomTabScreenProps<TabParams, 'Admin'>): ReactElement {
+}: NativeStackScreenProps<AdminStackParams, 'AdminSection'>): ReactElement {
   const { t } = useTranslation();
   const { school } = useMe();
-  const wide = useIsWide();
-  const focused = useIsFocused();
-  // It comes from the address bar, so it may be anything.
-  const asked = route.params?.section;
-  const fallback = wide ? 'overview' : undefined;
-  const section = asked && Object.hasOwn(SECTIONS, asked) ? asked : fallback;
-  const Content = section && SECTIONS[section].Content;
+  const isWide = useIsWide();
+  const sectionParam = route.params?.section;
+  const defaultSection = isWide ? 'overview' : undefined;
+  const section = isSection(sectionParam) ? sectionParam : defaultSection;
 
-  const open = (next?: AdminSection): void =>
-    navigation.setParams({ section: next });
-  const back = section && !wide ? (): void => open() : undefined;
-  useHardwareBack(back, focused && !!back);
+  if (!section) {
+    return (
+      <Screen
+        scroll={false}
+        title={t('common.tabs.Admin')}
+        subtitle={school.name}
+      >
+        <SectionGrid
+          onOpen={next => navigation.push('AdminSection', { section: next })}
+        />
+      </Screen>
+    );
+  }
 
+  function showMenu(): void {
+    // After a deep link, the section is the stack's only route.
+    if (navigation.getState().index === 0) {
+      navigation.setParams({ section: undefined });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  const { Content } = SECTIONS[section];
   return (
     <Screen
       scroll={false}
-      title={t(section ? `admin.sections.${section}` : 'common.tabs.Admin')}
-      subtitle={school.name}
-      back={back}
+      title={t(`admin.sections.${section}`)}
+      subtitle={isWide ? school.name : undefined}
+      back={isWide ? undefined : showMenu}
     >
       <View style={styles.columns}>
-        {wide && <SectionColumn current={section} onOpen={open} />}
+        {isWide && (
+          <SectionColumn
+            current={section}
+            onOpen={next => navigation.setParams({ section: next })}
+          />
+        )}
         <View style={styles.content}>
-          {Content ? <Content /> : <SectionGrid onOpen={open} />}
+          <Content />
         </View>
       </View>
     </Screen>

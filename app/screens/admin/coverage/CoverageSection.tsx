@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useOpenSection } from '@/app/routes/useOpenSection';
 import { CardGrid } from '@/components/CardGrid';
 import { EmptyState } from '@/components/EmptyState';
 import { Muted } from '@/components/Muted';
@@ -13,7 +14,6 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMe } from '@/hooks/useMe';
 import { READINESS_POLL_MS } from '@/hooks/useReadinessGaps';
 import { useSiteOptions } from '@/hooks/useSiteOptions';
-import { useOpenSection } from '../useOpenSection';
 import { Legend } from './components/Legend';
 import { WeekGrid } from './components/WeekGrid';
 import { DayDialog } from './modals/DayDialog';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useOpenSection } from '@/app/routes/useOpenSection';
 import type { IconName } from '@/constants/icons';
 import { LEVEL_ICONS, type Tone } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
@@ -25,6 +26,7 @@ export interface Banner {
 export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openSection = useOpenSection();
   const { member } = useMe();
   const { emergencies, loaded, failure } = useActiveEmergencies();
   const { problems, notificationsAllowed, remedy } = useDeviceHealth();
@@ -129,11 +131,7 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
       icon: 'shield-alert',
       tone: 'danger',
       title: t('readiness.banner', { count: gaps.length }),
-      onPress: () =>
-        navigation.navigate('Tabs', {
-          screen: 'Admin',
-          params: { section: 'readiness' },
-        }),
+      onPress: () => openSection('readiness'),
     },
   ];
   const shown = banners.filter(banner => !!banner);

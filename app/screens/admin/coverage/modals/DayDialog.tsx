@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useOpenSection } from '@/app/routes/useOpenSection';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Muted } from '@/components/Muted';
@@ -10,7 +11,6 @@ import type { CoverageDay } from '@/contract/coverage';
 import type { Role } from '@/contract/vocabulary';
 import { useFormat } from '@/hooks/useFormat';
 import { someNames } from '../../readiness/someNames';
-import { useOpenSection } from '../../useOpenSection';
 import { Stretch } from '../components/Stretch';
 
 interface Props {

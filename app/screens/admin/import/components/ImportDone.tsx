@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenSection } from '@/app/routes/useOpenSection';
 import { Button } from '@/components/Button';
 import { InviteCode } from '@/components/InviteCode';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useMe } from '@/hooks/useMe';
-import { useOpenSection } from '../../useOpenSection';
 
 /** An import sends no mail, so the next step is to pass the link on. */
 export function ImportDone({ count }: { count: number }): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useOpenSection } from '@/app/routes/useOpenSection';
 import { Card } from '@/components/Card';
 import { Heading } from '@/components/Heading';
 import { Muted } from '@/components/Muted';
@@ -11,7 +12,6 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
 import type { Site } from '@/contract/site';
 import { useReadinessGaps } from '@/hooks/useReadinessGaps';
-import { useOpenSection } from '../../useOpenSection';
 
 interface Props {
   sites: Site[];

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useOpenSection } from '@/app/routes/useOpenSection';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { SPACE } from '@/constants/theme';
 import type { Cover, Responder } from '@/contract/readiness';
-import { useOpenSection } from '../../useOpenSection';
 import { ResponderDetails } from '../components/ResponderDetails';
 import { COVER_LOOKS } from '../looks';
 
