@@ -7,6 +7,7 @@ import type { AlertRow, CallOutRow } from '../record';
 import { endCallOuts, hasOpenCallOut } from './callOuts';
 import { assignJob, coverFirstAid, releaseJobs } from './jobs';
 import { permit, stateOf } from './permit';
+import { recordWithdrawal } from './withdrawal';
 
 // An answer that is repeated, because its reply was lost, changes nothing.
 
@@ -161,17 +162,15 @@ export function takeJob(
 export function decline(draft: Draft, member: Member): void {
   if (hasAnswered(draft, member, 'declined')) return;
   permit(draft, member, 'decline');
-  const promised =
+  const wasComing =
     alertsFor(draft, member.id).some(alert => alert.state === 'accepted') ||
     draft.rescue.jobs.some(job => job.takenById === member.id);
   const ringing = ringingAlerts(stateOf(draft.rescue), member.id);
-  // Saying no to a new call does not take back an earlier yes.
-  if (promised && ringing.length)
+  // Declining a new call-out does not withdraw an earlier acceptance.
+  if (wasComing && ringing.length)
     return recordAnswer(draft, member.id, 'declined', ringing);
   recordAnswer(draft, member.id, 'declined');
-  if (!promised) return;
-  releaseJobs(draft, member.id);
-  draft.mark('withdrew', member.id);
+  if (wasComing) recordWithdrawal(draft, member.id);
 }
 
 export function takeOver(draft: Draft, member: Member): void {

@@ -27,13 +27,14 @@ function rolesFor(kind: CallOutKind, level: Level): Role[] {
   }
 }
 
-function neverCalled(
+function getExcludedMemberIds(
   { emergency, alerts }: Rescue,
-  kind: CallOutKind
+  { kind, callerId }: Pick<CallOutRow, 'kind' | 'callerId'>
 ): string[] {
   const coming =
     kind === 'backup' ? alerts.filter(alert => alert.state === 'accepted') : [];
   return [
+    callerId,
     emergency.requesterId,
     emergency.handlerId ?? '',
     ...coming.map(alert => alert.memberId),
@@ -110,7 +111,7 @@ export function startCallOut(
     roles: rolesFor(kind, rescue.emergency.level),
     siteId: rescue.emergency.siteId,
     at: wallTime(now, roster.timeZone),
-    except: neverCalled(rescue, kind),
+    except: getExcludedMemberIds(rescue, { kind, callerId }),
   });
   const callOut = draft.add(rescue.callOuts, {
     id: randomUUID(),
@@ -165,7 +166,7 @@ export function chaseCallOut(draft: Draft, callOut: CallOutRow): void {
 
   const lastResort = administrators(
     roster.staff,
-    neverCalled(rescue, callOut.kind)
+    getExcludedMemberIds(rescue, callOut)
   );
   const fresh = lastResort.filter(
     ({ memberId }) => !alerts.some(alert => alert.memberId === memberId)

@@ -3,7 +3,7 @@ import type { AlertState } from '@/contract/vocabulary';
 import type { Draft } from '../draft';
 import { hasOpenCallOut, isSilencedDrill } from './callOuts';
 import { startRelief } from './calls';
-import { releaseJobs } from './jobs';
+import { recordWithdrawal } from './withdrawal';
 
 /** Only an acceptance becomes `declined`: no answer is recorded for them. */
 const STATE_AFTER_LEAVING: Record<AlertState, AlertState> = {
@@ -32,10 +32,7 @@ function withdrawMember(draft: Draft, memberId: string): void {
     // The summary's notices depend on alert states.
     draft.summaryChanged = true;
   }
-  if (wasComing) {
-    releaseJobs(draft, memberId);
-    draft.mark('withdrew', memberId);
-  }
+  if (wasComing) recordWithdrawal(draft, memberId);
 }
 
 function relieveFormerHandler(draft: Draft): void {
