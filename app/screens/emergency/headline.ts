@@ -26,49 +26,55 @@ function texts(...parts: (string | false | null)[]): string[] {
   return parts.filter((part): part is string => !!part);
 }
 
-function whoHelps(
+function getHandlerTitle(
+  { handlerId, handlerName }: Emergency,
+  memberId: string,
+  t: TFunction
+): string {
+  if (handlerId === memberId) return t('emergency.headline.yours');
+  if (!handlerName) return t('emergency.headline.taken');
+  return t('emergency.headline.takenBy', { name: handlerName });
+}
+
+function getHandlerHeadline(
   emergency: Emergency,
   memberId: string,
   t: TFunction
 ): Headline {
-  const {
-    handlerId,
-    handlerName: name,
-    requesterId,
-    steps,
-    milestones,
-  } = emergency;
-  const mine = handlerId === memberId;
-  const there =
+  const { handlerId, requesterId, steps, milestones, callOuts } = emergency;
+  const hasArrived =
     handlerId === requesterId || steps.some(step => step.type === 'arrived');
-  const replaced =
+  const awaitsRelief = callOuts.some(
+    ({ open, kind }) => open && kind === 'relief'
+  );
+  const showsProgress =
+    handlerId !== memberId &&
+    !!requesterId &&
+    !emergency.arrivalOverdue &&
+    !awaitsRelief;
+  const wasReplaced =
     milestones.findLast(({ type }) => type === 'tookOver')?.subjectId ===
     memberId;
-  const hasPart = (id: string): boolean =>
+  const isAssigned = (id: string): boolean =>
     id === handlerId || emergency.jobs.some(job => job.takenById === id);
   const coming = respondersOf(emergency).filter(
-    alert => alert.state === 'accepted' && !hasPart(alert.memberId)
+    alert => alert.state === 'accepted' && !isAssigned(alert.memberId)
   );
-  const others = coming.filter(alert => alert.memberId !== memberId);
+  const othersComing = coming.filter(alert => alert.memberId !== memberId);
   return {
-    icon: 'account-check',
-    tone: 'success',
-    title: mine
-      ? t('emergency.headline.yours')
-      : name
-        ? t('emergency.headline.takenBy', { name })
-        : t('emergency.headline.taken'),
+    icon: awaitsRelief ? 'account-switch' : 'account-check',
+    tone: awaitsRelief ? 'warning' : 'success',
+    title: getHandlerTitle(emergency, memberId, t),
     details: texts(
-      replaced && t('emergency.headline.takenFromYou'),
-      !mine &&
-        !!requesterId &&
-        !emergency.arrivalOverdue &&
-        t(`emergency.headline.${there ? 'arrived' : 'onTheWay'}`),
-      others.length < coming.length && t('emergency.headline.youAreComing'),
-      others.length > 0 &&
+      wasReplaced && t('emergency.headline.takenFromYou'),
+      showsProgress &&
+        t(`emergency.headline.${hasArrived ? 'arrived' : 'onTheWay'}`),
+      othersComing.length < coming.length &&
+        t('emergency.headline.youAreComing'),
+      othersComing.length > 0 &&
         t('emergency.headline.comingToo', {
-          count: others.length,
-          name: others[0]?.memberName,
+          count: othersComing.length,
+          name: othersComing[0]?.memberName,
         })
     ),
   };
@@ -94,7 +100,7 @@ export function headlineOf(
       icon: 'shield-check',
       tone: 'success',
       title: t('emergency.headline.allClear'),
-      details: [whoHelps(emergency, memberId, t).title],
+      details: [getHandlerHeadline(emergency, memberId, t).title],
     };
   }
 
@@ -109,7 +115,8 @@ export function headlineOf(
     ),
     offShift && say('offShiftOnly')
   );
-  const help = status === 'accepted' && whoHelps(emergency, memberId, t);
+  const help =
+    status === 'accepted' && getHandlerHeadline(emergency, memberId, t);
   const [worst, ...rest] = nobodyComes(emergency).map(say);
 
   if (worst)
