@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -31,7 +31,6 @@ export function AppBar({
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
-  const lines = Math.round(useWindowDimensions().fontScale);
   const color = tone ? tones[tone].onSolid : colors.onSurface;
   const backgroundColor = tone ? tones[tone].solid : colors.surface;
   return (
@@ -61,7 +60,6 @@ export function AppBar({
           <Heading
             level={1}
             variant="titleLarge"
-            numberOfLines={lines}
             style={[styles.title, { color }]}
           >
             {title}
@@ -69,7 +67,7 @@ export function AppBar({
           {subtitle ? (
             <Text
               variant="bodySmall"
-              numberOfLines={lines}
+              numberOfLines={1}
               style={{ color: tone ? color : colors.onSurfaceVariant }}
             >
               {subtitle}
@@ -95,10 +93,11 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   inset: { paddingLeft: SPACE.md },
   title: { fontSize: 20, lineHeight: 26 },
-  // It straddles the bar's edge, so that no button moves under a thumb.
+  // Overlaps the bottom edge, so that showing it causes no layout shift.
   badge: {
     position: 'absolute',
-    bottom: -SPACE.lg,
+    top: '100%',
+    marginTop: -SPACE.sm,
     alignSelf: 'center',
     pointerEvents: 'none',
   },

@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import {
   RADIUS,
@@ -15,6 +15,7 @@ import {
   useAppTheme,
   type Tone,
 } from '@/constants/theme';
+import { Title } from './Title';
 import { Touchable } from './Touchable';
 
 /** What a notice, snackbar or empty state offers to do. */
@@ -79,12 +80,12 @@ export function Button({
       ) : (
         icon && <Icon source={icon} size={large ? 28 : 20} color={color} />
       )}
-      <Text
+      <Title
         variant={large ? 'titleLarge' : 'labelLarge'}
         style={[styles.label, { color }]}
       >
         {children}
-      </Text>
+      </Title>
     </Touchable>
   );
 }
@@ -104,5 +105,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 64 },
   text: { paddingHorizontal: SPACE.md },
-  label: { flexShrink: 1, minWidth: 0, textAlign: 'center', fontWeight: '700' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

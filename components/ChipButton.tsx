@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { RADIUS, SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import type { Action } from './Button';
@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 interface Props extends Action {
   selected?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
+  style?: StyleProp<ViewStyle>;
 }
 
 export function ChipButton({
@@ -16,6 +17,7 @@ export function ChipButton({
   selected = false,
   role = 'button',
   onPress,
+  style,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   const color = selected ? colors.onPrimary : colors.onSurface;
@@ -30,6 +32,7 @@ export function ChipButton({
           backgroundColor: selected ? colors.primary : colors.surface,
           borderColor: selected ? colors.primary : colors.outline,
         },
+        style,
       ]}
     >
       {icon && (

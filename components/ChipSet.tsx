@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { ChipButton } from './ChipButton';
 import type { Choices } from './ChoiceList';
@@ -13,6 +13,8 @@ export interface ChipProps<Value> extends Omit<
 > {
   options: readonly Option<Value>[];
   hideLabel?: boolean;
+  groupStyle?: StyleProp<ViewStyle>;
+  getChipStyle?: (index: number) => StyleProp<ViewStyle>;
 }
 
 export function ChipSet<Value>({
@@ -25,6 +27,8 @@ export function ChipSet<Value>({
   error,
   hint,
   style,
+  groupStyle,
+  getChipStyle,
 }: ChipProps<Value> & Choices<Value>): ReactElement {
   return (
     <FieldFrame {...{ error, hint, style }}>
@@ -36,15 +40,16 @@ export function ChipSet<Value>({
       <View
         role={role === 'radio' ? 'radiogroup' : 'group'}
         aria-label={label}
-        style={styles.chips}
+        style={[styles.chips, groupStyle]}
       >
-        {options.map(({ value, ...option }) => (
+        {options.map(({ value, ...option }, index) => (
           <ChipButton
             key={String(value)}
             role={role}
             {...option}
             selected={isChecked(value)}
             onPress={() => onPress(value)}
+            style={getChipStyle?.(index)}
           />
         ))}
       </View>

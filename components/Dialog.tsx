@@ -6,8 +6,9 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, useAppTheme } from '@/constants/theme';
+import { FORM_WIDTH, SPACE, useAppTheme } from '@/constants/theme';
 import { useIsInFront } from '@/hooks/useIsInFront';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Heading } from './Heading';
 import { Layer } from './Layer';
 
@@ -34,12 +35,17 @@ export function Dialog({
 }: Props): ReactElement | null {
   const { colors } = useAppTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const [room, setRoom] = useState(0);
-  const [needed, setNeeded] = useState(0);
+  const isNarrow = useIsNarrow();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   // A half-filled form waits behind the emergency that its user accepted.
   if (!useIsInFront()) return null;
-  // Rules above and below the content tell that it scrolls.
-  const borderColor = needed > room + 1 ? colors.outline : 'transparent';
+  // Borders above and below the content indicate that it scrolls.
+  const overflows = contentHeight > viewportHeight + 1;
+  const borderColor = overflows ? colors.outline : 'transparent';
+  // A fixed title in large text would leave no room for a field and a keyboard.
+  const scrollsTitle = scroll && isNarrow;
+  const heading = <Heading variant="titleLarge">{title}</Heading>;
   return (
     <Layer label={title} onClose={onClose}>
       <View
@@ -60,17 +66,20 @@ export function Dialog({
             },
           ]}
         >
-          <Heading variant="titleLarge" style={styles.title}>
-            {title}
-          </Heading>
+          <View style={scrollsTitle ? styles.spacer : styles.title}>
+            {!scrollsTitle && heading}
+          </View>
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              onLayout={event => setRoom(event.nativeEvent.layout.height)}
-              onContentSizeChange={(_width, height) => setNeeded(height)}
-              style={[styles.rules, { borderColor }]}
+              onLayout={event =>
+                setViewportHeight(event.nativeEvent.layout.height)
+              }
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              style={[styles.scrollView, { borderColor }]}
               contentContainerStyle={styles.body}
             >
+              {scrollsTitle && heading}
               {children}
             </ScrollView>
           ) : (
@@ -96,14 +105,15 @@ const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 520,
+    maxWidth: FORM_WIDTH,
     borderWidth: 1,
     borderRadius: SPACE.xl,
   },
-  rules: { borderTopWidth: 1, borderBottomWidth: 1 },
+  scrollView: { borderTopWidth: 1, borderBottomWidth: 1 },
   tall: { flexBasis: 640 },
   fill: { flexGrow: 1, flexShrink: 1 },
   title: { padding: GUTTER, paddingBottom: SPACE.md },
+  spacer: { height: SPACE.lg },
   body: { gap: SPACE.lg, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
   actions: {
     flexDirection: 'row',

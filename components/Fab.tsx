@@ -10,6 +10,8 @@ export function Fab({ icon = 'plus', label, onPress }: Action): ReactElement {
     <FAB
       icon={icon}
       label={label}
+      // The button has a fixed height, so its label must stay on one line.
+      labelMaxFontSizeMultiplier={1.5}
       animated={false}
       color={colors.onPrimary}
       onPress={() => onPress()}

@@ -1,24 +1,16 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import type { ReactElement } from 'react';
+import { Title, type TitleProps } from './Title';
 
-type Props = ComponentProps<typeof Text> & { level?: 1 | 2 | 3 };
+interface Props extends TitleProps {
+  level?: 1 | 2 | 3;
+}
 
 export function Heading({
   level = 2,
   variant = 'titleMedium',
-  style,
   ...rest
 }: Props): ReactElement {
   return (
-    <Text
-      role="heading"
-      aria-level={level}
-      variant={variant}
-      style={[styles.heading, style]}
-      {...rest}
-    />
+    <Title role="heading" aria-level={level} variant={variant} {...rest} />
   );
 }
-
-const styles = StyleSheet.create({ heading: { fontWeight: '700' } });

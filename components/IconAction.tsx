@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { IconButton } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
-import { TARGET, useAppTheme } from '@/constants/theme';
-import { Touchable } from './Touchable';
+import { TARGET } from '@/constants/theme';
 
 interface Props {
   icon: IconName;
@@ -13,6 +12,7 @@ interface Props {
   disabled?: boolean;
 }
 
+/** Paper's icon button at the full target size, with a required label. */
 export function IconAction({
   icon,
   label,
@@ -20,33 +20,27 @@ export function IconAction({
   color,
   disabled,
 }: Props): ReactElement {
-  const { colors } = useAppTheme();
   return (
-    <Touchable
+    <IconButton
+      icon={icon}
+      iconColor={color}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
-      style={styles.target}
-    >
-      <Icon
-        source={icon}
-        size={24}
-        color={
-          disabled
-            ? colors.onSurfaceDisabled
-            : (color ?? colors.onSurfaceVariant)
-        }
-      />
-    </Touchable>
+      hitSlop={0}
+      onPress={() => onPress()}
+      style={styles.button}
+      contentStyle={styles.content}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
+  button: {
     width: TARGET,
     height: TARGET,
+    margin: 0,
     borderRadius: TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
+  // The button clips its overflow, so the focus outline is drawn inside it.
+  content: { borderRadius: TARGET / 2, outlineOffset: -2 },
 });

@@ -9,6 +9,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { useDevice } from '@/hooks/useDevice';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { Title } from './Title';
 
 interface Props {
   code: string;
@@ -31,11 +32,11 @@ export function InviteCode({ code, schoolName }: Props): ReactElement {
   });
   return (
     <View style={styles.invite}>
-      <Text
+      <Title
         selectable
         variant="headlineMedium"
         style={styles.code}
-      >{`${code.slice(0, 4)}-${code.slice(4)}`}</Text>
+      >{`${code.slice(0, 4)}-${code.slice(4)}`}</Title>
       <View
         accessible
         role="img"
@@ -78,7 +79,7 @@ export function InviteCode({ code, schoolName }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   invite: { gap: SPACE.md },
-  code: { textAlign: 'center', fontWeight: '700', letterSpacing: 3 },
+  code: { textAlign: 'center', letterSpacing: 3 },
   qr: { alignSelf: 'center', borderRadius: RADIUS, overflow: 'hidden' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1 },

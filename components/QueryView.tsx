@@ -38,5 +38,5 @@ export function QueryView<Data>({
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACE.sm, paddingBottom: 0 },
+  notice: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { Avatar } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import { TARGET, useAppTheme, type Tone } from '@/constants/theme';
 
@@ -19,21 +18,11 @@ export function RoundIcon({
 }: Props): ReactElement {
   const colors = useAppTheme().tones[tone];
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: solid ? colors.solid : colors.soft,
-      }}
-    >
-      <Icon
-        source={icon}
-        size={Math.round(size * 0.55)}
-        color={solid ? colors.onSolid : colors.text}
-      />
-    </View>
+    <Avatar.Icon
+      icon={icon}
+      size={size}
+      color={solid ? colors.onSolid : colors.text}
+      style={{ backgroundColor: solid ? colors.solid : colors.soft }}
+    />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from 'react-native-paper';
-import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+import { TARGET, useAppTheme } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTypedText } from '@/hooks/useTypedText';
 import type { FieldProps } from './FieldFrame';
 import { IconAction } from './IconAction';
@@ -15,47 +16,40 @@ export function SearchField({
 }: FieldProps<string>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const typed = useTypedText(value, onChange);
+  const isNarrow = useIsNarrow();
+  const inputProps = useTypedText(value, onChange);
+
+  // Searchbar's own clear button stays focusable while it is invisible.
+  function renderClearButton(): ReactElement | null {
+    if (!value) return null;
+    return (
+      <IconAction
+        icon="close"
+        label={t('common.clear')}
+        onPress={() => onChange('')}
+      />
+    );
+  }
+
   return (
-    <View style={[styles.field, style]}>
-      <TextInput
+    <View style={style}>
+      <Searchbar
+        {...inputProps}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isNarrow ? t('common.search') : label}
         placeholderTextColor={colors.onSurfaceVariant}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="search"
-        {...typed}
-        style={[
-          styles.input,
-          { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
-        ]}
+        icon="magnify"
+        clearIcon="close"
+        searchAccessibilityLabel={t('common.search')}
+        right={renderClearButton}
+        style={{ backgroundColor: colors.surfaceVariant }}
+        inputStyle={[styles.input, { color: colors.onSurface }]}
       />
-      <View style={styles.glass}>
-        <Icon source="magnify" size={24} color={colors.onSurfaceVariant} />
-      </View>
-      {value ? (
-        <View style={styles.clear}>
-          <IconAction
-            icon="close"
-            label={t('common.clear')}
-            onPress={() => onChange('')}
-          />
-        </View>
-      ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  field: { justifyContent: 'center' },
-  input: {
-    minHeight: TARGET,
-    paddingHorizontal: TARGET,
-    borderRadius: TARGET / 2,
-    fontSize: 16,
-  },
-  glass: { position: 'absolute', left: SPACE.lg, pointerEvents: 'none' },
-  clear: { position: 'absolute', right: 0 },
-});
+const styles = StyleSheet.create({ input: { minHeight: TARGET } });

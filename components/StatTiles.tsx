@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import { SPACE, useAppTheme, type Tone } from '@/constants/theme';
 import { Card } from './Card';
 import { Muted } from './Muted';
+import { Title } from './Title';
 
-export interface Tile {
+interface Tile {
   label: string;
   value: string | number;
   icon?: IconName;
@@ -24,12 +25,9 @@ export function StatTiles({ tiles }: { tiles: readonly Tile[] }): ReactElement {
         <Card key={label} accessible style={[styles.tile, { flexBasis }]}>
           <View style={styles.figure}>
             {icon && <Icon source={icon} size={20} color={tones[tone].text} />}
-            <Text
-              variant="titleLarge"
-              style={[styles.value, { color: tones[tone].text }]}
-            >
+            <Title style={[styles.value, { color: tones[tone].text }]}>
               {value}
-            </Text>
+            </Title>
           </View>
           <Muted variant="bodySmall">{label}</Muted>
         </Card>
@@ -47,5 +45,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   figure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  value: { flexShrink: 1, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

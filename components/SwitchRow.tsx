@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon, Switch, Text } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -10,14 +10,17 @@ import { Touchable } from './Touchable';
 interface Props extends FieldProps<boolean> {
   icon?: IconName;
   disabled?: boolean;
-  /** A change is on its way to the server. */
+  /** A change request is pending. */
   busy?: boolean;
-  /** Looks fixed, yet still takes a press, so that it can say why. */
+  /** Appears disabled but still calls `onChange`, which can explain why. */
   locked?: boolean;
   compact?: boolean;
 }
 
-/** The whole row is the switch. */
+// Removes the switch from a browser's tab order. React Native has no type for it.
+const INERT = { inert: true };
+
+/** The row handles input and accessibility; the switch only shows `value`. */
 export function SwitchRow({
   label,
   hint,
@@ -32,7 +35,6 @@ export function SwitchRow({
   style,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const thumb = value ? colors.onPrimary : colors.outline;
   return (
     <FieldFrame error={error} style={style}>
       <Touchable
@@ -41,7 +43,7 @@ export function SwitchRow({
         aria-busy={busy}
         disabled={disabled}
         onPress={() => !busy && onChange(!value)}
-        style={[styles.row, compact && styles.compact]}
+        style={[styles.row, compact && styles.compactRow]}
       >
         {icon && (
           <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
@@ -49,44 +51,25 @@ export function SwitchRow({
         <View style={styles.text}>
           <Text
             variant={compact ? 'labelMedium' : 'bodyLarge'}
-            style={compact && styles.tight}
+            style={compact && styles.compactText}
           >
             {label}
           </Text>
           {hint ? (
-            <Muted variant="bodySmall" style={compact && styles.tight}>
+            <Muted variant="bodySmall" style={compact && styles.compactText}>
               {hint}
             </Muted>
           ) : null}
         </View>
         <View
-          style={[
-            styles.track,
-            (disabled || locked) && styles.disabled,
-            {
-              alignItems: value ? 'flex-end' : 'flex-start',
-              backgroundColor: value ? colors.primary : colors.surfaceVariant,
-              borderColor: value ? colors.primary : colors.outline,
-            },
-          ]}
+          aria-hidden
+          {...INERT}
+          style={[styles.indicator, (disabled || locked) && styles.disabled]}
         >
           {busy ? (
-            <ActivityIndicator aria-hidden color={thumb} />
+            <ActivityIndicator color={colors.primary} />
           ) : (
-            <View
-              style={[
-                value ? styles.on : styles.off,
-                { backgroundColor: thumb },
-              ]}
-            >
-              {value && (
-                <Icon
-                  source={locked ? 'lock' : 'check'}
-                  size={16}
-                  color={colors.primary}
-                />
-              )}
-            </View>
+            <Switch value={value} />
           )}
         </View>
       </Touchable>
@@ -102,24 +85,9 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     borderRadius: SPACE.sm,
   },
-  compact: { width: 168, gap: SPACE.sm, paddingHorizontal: SPACE.sm },
-  tight: { textAlign: 'right', letterSpacing: 0 },
+  compactRow: { width: 168, gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+  compactText: { textAlign: 'right', letterSpacing: 0 },
   text: { flexGrow: 1, flexShrink: 1 },
-  track: {
-    width: 52,
-    height: 32,
-    justifyContent: 'center',
-    padding: 2,
-    borderRadius: 16,
-    borderWidth: 2,
-  },
+  indicator: { minWidth: TARGET, alignItems: 'center', pointerEvents: 'none' },
   disabled: { opacity: 0.5 },
-  on: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  off: { width: 16, height: 16, borderRadius: 8, marginLeft: SPACE.xs },
 });

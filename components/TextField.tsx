@@ -2,8 +2,10 @@ import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { SPACE, useAppTheme } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTypedText } from '@/hooks/useTypedText';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Muted } from './Muted';
 
 type Props = FieldProps<string> &
   Omit<TextInputProps, keyof FieldProps<string>>;
@@ -23,6 +25,8 @@ export function TextField({
   const { colors } = useAppTheme();
   const typed = useTypedText(value, onChange);
   const helpId = useId();
+  // Paper's floating label is a single line, which large text would truncate.
+  const hasExternalLabel = useIsNarrow();
   const [focused, setFocused] = useState(false);
   const borderColor = error
     ? colors.error
@@ -36,8 +40,14 @@ export function TextField({
       : undefined;
   return (
     <FieldFrame {...{ error, hint, counter, helpId, style }}>
+      {hasExternalLabel && (
+        <Muted aria-hidden variant="labelLarge">
+          {label}
+        </Muted>
+      )}
       <TextInput
-        label={label}
+        label={hasExternalLabel ? undefined : label}
+        maxFontSizeMultiplier={2}
         aria-label={label}
         aria-invalid={!!error}
         aria-describedby={helpId}
@@ -45,7 +55,6 @@ export function TextField({
         {...typed}
         error={!!error}
         numberOfLines={multiline ? 3 : undefined}
-
         onSubmitEditing={multiline ? undefined : () => onSubmit?.()}
         onFocus={event => {
           setFocused(true);

@@ -6,6 +6,7 @@ import { ROLE_ICONS, SPACE } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
 import { Muted } from '../Muted';
 import { RoundIcon } from '../RoundIcon';
+import { SplitRow } from '../SplitRow';
 import { Tag } from '../Tag';
 import { respondersOf, STATE_LOOKS } from './responders';
 import { ShowMore } from './ShowMore';
@@ -34,6 +35,14 @@ export function ResponderList({
       >
         {shown.map(({ memberId, memberName, role, state }) => {
           const inCharge = memberId === emergency.handlerId;
+          const stateTag = (
+            <View>
+              <Tag
+                {...STATE_LOOKS[state]}
+                label={t(`vocabulary.alertState.${state}`)}
+              />
+            </View>
+          );
           return (
             <View key={memberId} role="listitem" style={styles.row}>
               <RoundIcon
@@ -42,19 +51,13 @@ export function ResponderList({
                 solid={inCharge}
                 size={36}
               />
-              <View style={styles.who}>
+              <SplitRow trailing={stateTag}>
                 <Text variant="titleSmall">{memberName}</Text>
                 <Muted variant="bodySmall">
                   {inCharge && `${t('emergency.responders.inCharge')} · `}
                   {t(`vocabulary.role.${role}`)}
                 </Muted>
-              </View>
-              <View>
-                <Tag
-                  {...STATE_LOOKS[state]}
-                  label={t(`vocabulary.alertState.${state}`)}
-                />
-              </View>
+              </SplitRow>
             </View>
           );
         })}
@@ -67,5 +70,4 @@ export function ResponderList({
 const styles = StyleSheet.create({
   list: { gap: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  who: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import type { Emergency } from '@/contract/emergency';
 import { useFormat } from '@/hooks/useFormat';
 import { Muted } from '../Muted';
 import { RoundIcon } from '../RoundIcon';
+import { SplitRow } from '../SplitRow';
 import { ShowMore } from './ShowMore';
 import { timelineEntries } from './timelineEntries';
 
@@ -42,12 +43,18 @@ export function Timeline({
                   />
                 )}
               </View>
-              <View style={[styles.words, continues && styles.spaced]}>
-                <Text variant="titleSmall">{title}</Text>
-                {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
-                {who ? <Muted variant="bodySmall">{who}</Muted> : null}
+              <View style={[styles.content, continues && styles.spaced]}>
+                <SplitRow
+                  alignItems="flex-start"
+                  trailing={
+                    <Muted style={styles.time}>{format.time(at)}</Muted>
+                  }
+                >
+                  <Text variant="titleSmall">{title}</Text>
+                  {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
+                  {who ? <Muted variant="bodySmall">{who}</Muted> : null}
+                </SplitRow>
               </View>
-              <Muted style={styles.time}>{format.time(at)}</Muted>
             </View>
           );
         })}
@@ -60,7 +67,7 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: SPACE.md },
   rail: { alignItems: 'center' },
   line: { flexGrow: 1, width: 2, minHeight: SPACE.md },
-  words: { flex: 1 },
+  content: { flex: 1, flexDirection: 'row' },
   spaced: { paddingBottom: SPACE.md },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -4,7 +4,7 @@ import type { Tone } from '@/constants/theme';
 import type { Emergency, Milestone, Step } from '@/contract/emergency';
 import type { MilestoneType, StepType } from '@/contract/vocabulary';
 
-export interface TimelineEntry {
+interface TimelineEntry {
   id: string;
   at: string;
   title: string;

@@ -5,6 +5,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { TimePicker } from 'react-native-paper-dates';
 import { useAppTheme } from '@/constants/theme';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { pad } from '@/locales/format';
 
 export function Clock({
@@ -14,6 +15,8 @@ export function Clock({
 }: FieldBinding<string> & { locale: string }): ReactElement {
   const { t } = useTranslation();
   const theme = useAppTheme();
+  // The dial has a fixed size, so its numbers overlap in large text.
+  const inputType = useIsNarrow() ? 'keyboard' : 'picker';
   const [hand, setHand] = useState<'hours' | 'minutes'>('hours');
   const [hours, minutes] = value.split(':').map(Number);
   // The hand passes behind the inner hours, which must stay readable.
@@ -39,7 +42,7 @@ export function Clock({
         <TimePicker
           locale={locale}
           use24HourClock
-          inputType="picker"
+          inputType={inputType}
           focused={hand}
           hours={hours}
           minutes={minutes}

@@ -107,7 +107,7 @@ export default function Picker(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { flexShrink: 1 },
-  inputs: { flexDirection: 'row', gap: SPACE.sm },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   calendar: {
     height: 428,
     marginTop: SPACE.xs,

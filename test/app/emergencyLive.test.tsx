@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as rules from '@/contract/rescueRules';
 import { anEmergency, MY_ID, NOW, uuid } from './support/fixtures';
-import { pass, renderApp } from './support/renderApp';
-import { announce, button, press } from './support/rescue';
+import { pass } from './support/renderApp';
+import { announce, button, press, renderLiveScreen } from './support/rescue';
 import { unreachable } from './support/scriptedServer';
 
 const STEPS = 'POST /emergencies/:id/steps';
@@ -31,15 +31,9 @@ const withStep = ({ body }) =>
     ],
   });
 
-async function openLive(emergency, replies = {}) {
-  const app = await renderApp({ emergencies: [emergency], replies });
-  await press(/conscious|coordinator/i);
-  return app;
-}
-
 test('the timer ticks without redrawing its screen', async () => {
   const renders = jest.spyOn(rules, 'allowedActions');
-  await openLive(handled());
+  await renderLiveScreen(handled());
   expect(renders).toHaveBeenCalled();
   renders.mockClear();
 
@@ -51,7 +45,7 @@ test('the timer ticks without redrawing its screen', async () => {
 });
 
 test('a double tap on a likely step records only that step', async () => {
-  const { server } = await openLive(handled(), { [STEPS]: withStep });
+  const { server } = await renderLiveScreen(handled(), { [STEPS]: withStep });
   await press('Record: Arrived');
   fireEvent.press(button('Record: First aid given'));
   await pass(1000);
@@ -59,7 +53,9 @@ test('a double tap on a likely step records only that step', async () => {
 });
 
 test('a step form names a wrong field, and a failed step keeps its text for Retry', async () => {
-  const { server } = await openLive(handled(), { [STEPS]: unreachable });
+  const { server } = await renderLiveScreen(handled(), {
+    [STEPS]: unreachable,
+  });
   await press('Add step');
   fireEvent.press(screen.getByRole('radio', { name: 'Note' }));
   fireEvent.changeText(screen.getByLabelText(/^Details/), 'Ice pack');
@@ -81,7 +77,9 @@ test('a step form names a wrong field, and a failed step keeps its text for Retr
 });
 
 test('on return from the dialer the requester records "112 called" with one tap', async () => {
-  const { server, device } = await openLive(raised(), { [STEPS]: raised() });
+  const { server, device } = await renderLiveScreen(raised(), {
+    [STEPS]: raised(),
+  });
   await press('Call 112');
   expect(device.tools.dial).toHaveBeenCalledWith('112');
   const card = within(screen.getByLabelText('What to tell 112'));
@@ -107,12 +105,14 @@ test.each([
     takenByName: null,
     doneAt: null,
   }));
-  await openLive(raised({ level: 'unconscious', jobs, notices: [notice] }));
+  await renderLiveScreen(
+    raised({ level: 'unconscious', jobs, notices: [notice] })
+  );
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
 test('a drill never offers to dial 112, even when nobody answers', async () => {
-  await openLive(
+  await renderLiveScreen(
     raised({ drill: true, level: 'unconscious', notices: ['nobodyAnswered'] })
   );
   expect(screen.getByText(/^DRILL/)).toBeOnTheScreen();
@@ -121,7 +121,7 @@ test('a drill never offers to dial 112, even when nobody answers', async () => {
 });
 
 test('the requester corrects the place, and cancels only after a question', async () => {
-  const { server } = await openLive(raised(), {
+  const { server } = await renderLiveScreen(raised(), {
     'PATCH /emergencies/:id': ({ body }) => raised({ version: 2, ...body }),
     'POST /emergencies/:id/cancel': raised({
       version: 3,
@@ -147,7 +147,7 @@ test('when the handler does not arrive, the requester is offered more help', asy
     handlerName: 'Carlo',
     arrivalOverdue: true,
   });
-  const { server } = await openLive(late, {
+  const { server } = await renderLiveScreen(late, {
     'POST /emergencies/:id/call-outs': late,
   });
   expect(screen.getByText('Carlo has not reported arriving')).toBeOnTheScreen();
@@ -165,7 +165,7 @@ test('a responder who takes their own emergency decides when the ringing stops',
     handlerId: MY_ID,
     handlerName: 'Bea',
   };
-  const { server } = await openLive(raised(), {
+  const { server } = await renderLiveScreen(raised(), {
     'POST /emergencies/:id/accept': own,
     'POST /emergencies/:id/no-help-needed': own,
   });
@@ -179,7 +179,7 @@ test('a responder who takes their own emergency decides when the ringing stops',
 
 test('a coordinator has a roll call, and is warned that closing gives no all-clear', async () => {
   const level = 'coordinator';
-  await openLive(handled({ level }), {
+  await renderLiveScreen(handled({ level }), {
     'POST /emergencies/:id/all-clear': handled({
       level,
       version: 2,
@@ -200,7 +200,7 @@ test('a coordinator has a roll call, and is warned that closing gives no all-cle
 
 test('the compression beat stops when the emergency ends', async () => {
   const level = 'unconscious';
-  const { server, device } = await openLive(raised({ level }));
+  const { server, device } = await renderLiveScreen(raised({ level }));
   await press(/Start compression beat/);
   const stop = device.tools.startBeat.mock.results[0].value;
   expect(stop).not.toHaveBeenCalled();
@@ -210,4 +210,24 @@ test('the compression beat stops when the emergency ends', async () => {
     raised({ level, version: 2, status: 'closed', closedAt: NOW })
   );
   expect(stop).toHaveBeenCalled();
+});
+
+test('help is not reported as on the way while relief is being called', async () => {
+  const accepted = raised({
+    status: 'accepted',
+    handlerId: uuid(40),
+    handlerName: 'Ben',
+  });
+  const { server } = await renderLiveScreen(accepted);
+  expect(screen.getByText('Help is on the way.')).toBeOnTheScreen();
+
+  const reliefCallOut = { ...accepted.callOuts[0], kind: 'relief', open: true };
+  await announce(server, {
+    ...accepted,
+    version: 2,
+    callOuts: [reliefCallOut],
+  });
+
+  expect(screen.getByText('Calling someone to take over…')).toBeOnTheScreen();
+  expect(screen.queryByText('Help is on the way.')).toBeNull();
 });

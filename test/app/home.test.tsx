@@ -8,7 +8,13 @@ import {
   uuid,
 } from './support/fixtures';
 import { pass, renderApp } from './support/renderApp';
-import { announce, button, press } from './support/rescue';
+import {
+  announce,
+  button,
+  holdSendButton,
+  press,
+  selectLevel,
+} from './support/rescue';
 import { refusal, unreachable } from './support/scriptedServer';
 
 const mine = (fields = {}) =>
@@ -17,19 +23,6 @@ const replies = {
   'POST /emergencies': ({ body }) =>
     mine({ level: body.level, requestId: body.requestId }),
 };
-const touch = { nativeEvent: {} };
-
-function pick(level) {
-  fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${level}`) }));
-}
-
-async function holdFor(time) {
-  const target = button(/^Hold to send/);
-  fireEvent(target, 'pressIn', touch);
-  await pass(time);
-  if (time < 2000) fireEvent(target, 'pressOut', touch);
-  await pass(100);
-}
 
 function withAnnex() {
   const me = aMe();
@@ -41,13 +34,13 @@ function withAnnex() {
 test('a tap and a 2-second hold send the level, site and place', async () => {
   const { server, device } = await renderApp({ me: withAnnex(), replies });
   await press('Gym');
-  pick('Unconscious');
+  selectLevel('Unconscious');
 
-  await holdFor(1900);
+  await holdSendButton(1900);
   await pass(5000);
   expect(server.calls('POST /emergencies')).toEqual([]);
 
-  await holdFor(2000);
+  await holdSendButton(2000);
   expect(server.calls('POST /emergencies')).toMatchObject([
     { body: { level: 'unconscious', siteId: SITE_ID, note: 'Gym' } },
   ]);
@@ -59,7 +52,7 @@ test('a tap and a 2-second hold send the level, site and place', async () => {
 
 test('a screen reader activates the button and confirms instead of holding', async () => {
   const { server } = await renderApp({ replies });
-  pick('Conscious');
+  selectLevel('Conscious');
   fireEvent(button(/^Hold to send/), 'accessibilityAction', {
     nativeEvent: { actionName: 'activate' },
   });
@@ -73,7 +66,7 @@ test('a screen reader activates the button and confirms instead of holding', asy
 test('without a network the first tap says to call 112, and nothing is sent later', async () => {
   const { server, device } = await renderApp({ replies });
   act(() => device.setNetwork(false));
-  pick('Conscious');
+  selectLevel('Conscious');
   await pass();
 
   expect(screen.getByText('No connection – call 112 now')).toBeOnTheScreen();
@@ -91,8 +84,8 @@ test('a server that cannot store the SOS also leads to 112, and the place is kep
     replies: { 'POST /emergencies': refusal('storageUnavailable') },
   });
   fireEvent.changeText(screen.getByLabelText('Place'), 'Room 4');
-  pick('Conscious');
-  await holdFor(2000);
+  selectLevel('Conscious');
+  await holdSendButton(2000);
 
   expect(screen.getByText('No connection – call 112 now')).toBeOnTheScreen();
   await press('Go back');
@@ -103,8 +96,8 @@ test('after a lost reply, Home says that the alarm did go out', async () => {
   const { server } = await renderApp({
     replies: { 'POST /emergencies': unreachable },
   });
-  pick('Conscious');
-  await holdFor(2000);
+  selectLevel('Conscious');
+  await holdSendButton(2000);
   const [{ body }] = server.calls('POST /emergencies');
 
   await announce(server, mine({ requestId: body.requestId }));
@@ -119,13 +112,13 @@ test('after a lost reply, Home says that the alarm did go out', async () => {
 
 test('calling 112 first leaves the SOS one hold away', async () => {
   const { server } = await renderApp({ replies });
-  pick('Unconscious');
+  selectLevel('Unconscious');
   await press('Call 112');
   expect(
     screen.getByText('Your colleagues have not been alerted yet.')
   ).toBeOnTheScreen();
 
-  await holdFor(2000);
+  await holdSendButton(2000);
   expect(server.calls('POST /emergencies')).toHaveLength(1);
 });
 

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support';
+import { DESKTOP } from './support/office';
 import { button } from './support/rescue';
 
 test('a date range can be typed by keyboard alone, and a wrong one is refused', async ({
@@ -44,4 +45,19 @@ test('a time can be typed instead of dialled', async ({ world }) => {
   }
   await button(page, 'Done').press('Enter');
   await expect(button(page, 'Start: 17:05')).toBeVisible();
+});
+
+test('the time picker fits its dialog in a landscape window', async ({
+  world,
+}) => {
+  const page = await world.open((await world.school()).head, {
+    ...DESKTOP,
+    path: '/admin/shifts',
+  });
+
+  await button(page, 'Add shift').click();
+  await page.getByRole('button', { name: /^Start/ }).click();
+
+  const hoursInput = page.getByLabel('Hours', { exact: true });
+  await expect(hoursInput).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pass } from './renderApp';
+import { TIMING } from '@/contract/limits';
+import { pass, renderApp } from './renderApp';
 
 export const button = name => screen.getAllByRole('button', { name }).at(-1);
 
@@ -22,4 +23,25 @@ export async function announce(server, emergency) {
     server.emit('alert.updated', { emergencyId, alerts });
   });
   await pass(600);
+}
+
+export function selectLevel(name) {
+  fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${name}`) }));
+}
+
+/** A completed hold navigates away, so only a shorter one is released. */
+export async function holdSendButton(durationMs) {
+  const sendButton = button(/^Hold to send/);
+  const touchEvent = { nativeEvent: {} };
+  fireEvent(sendButton, 'pressIn', touchEvent);
+  await pass(durationMs);
+  if (durationMs < TIMING.hold) fireEvent(sendButton, 'pressOut', touchEvent);
+  await pass(100);
+}
+
+/** Renders the app and opens `emergency` from its banner on Home. */
+export async function renderLiveScreen(emergency, replies = {}) {
+  const app = await renderApp({ emergencies: [emergency], replies });
+  await press(/conscious|coordinator/i);
+  return app;
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChoiceChips } from '@/components/ChoiceChips';
 import { QueryView } from '@/components/QueryView';
-import { SPACE } from '@/constants/theme';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { FORM_WIDTH, SPACE } from '@/constants/theme';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useLinkState } from '@/hooks/useLinkState';
 import { READINESS_POLL_MS } from '@/hooks/useReadinessGaps';
@@ -26,7 +26,7 @@ export default function ReadinessSection(): ReactElement {
 
   return (
     <>
-      <ChoiceChips
+      <SegmentedControl
         hideLabel
         label={t('readiness.view.label')}
         options={VIEWS.map(value => ({
@@ -67,6 +67,7 @@ export default function ReadinessSection(): ReactElement {
 
 const styles = StyleSheet.create({
   views: {
+    maxWidth: FORM_WIDTH,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,

@@ -41,7 +41,6 @@ export function AlarmFrame({
   return (
     <View
       {...touches}
-
       style={[
         styles.frame,
         {
@@ -97,7 +96,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
   },
   sheet: { borderTopLeftRadius: SPACE.xl, borderTopRightRadius: SPACE.xl },
-  link: { position: 'absolute', top: -SPACE.md, alignSelf: 'center' },
+  link: {
+    position: 'absolute',
+    bottom: '100%',
+    marginBottom: -SPACE.md,
+    alignSelf: 'center',
+  },
   answers: { ...pageStyle(), flexGrow: 0, gap: SPACE.sm },
   numb: { pointerEvents: 'none' },
 });

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { Title } from '@/components/Title';
+import { isJobKind } from '@/contract/vocabulary';
 import { useSite } from '@/hooks/useSite';
 import type { RingingAlarm } from '@/hooks/useRingingAlarms';
 
@@ -16,7 +18,7 @@ export function AlarmTask({
   const { t } = useTranslation();
   const place = useSite(emergency.siteId)?.aedPlace;
   const { kind } = callOut;
-  const job = kind === 'aed' || kind === 'firstAid' ? kind : role;
+  const job = isJobKind(kind) ? kind : role;
   const noAedOfficer =
     job !== 'aed' && emergency.notices.includes('noAedOfficer');
   const details = [
@@ -30,9 +32,9 @@ export function AlarmTask({
   ];
   return (
     <View>
-      <Text variant="titleLarge" style={[styles.line, styles.job, { color }]}>
+      <Title style={[styles.line, styles.job, { color }]}>
         {t(`alarm.role.${job}`)}
-      </Text>
+      </Title>
       {details.map(detail =>
         detail ? (
           <Text
@@ -50,5 +52,5 @@ export function AlarmTask({
 
 const styles = StyleSheet.create({
   line: { textAlign: 'center', letterSpacing: 0 },
-  job: { fontSize: 20, fontWeight: '700' },
+  job: { fontSize: 20 },
 });

@@ -4,30 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FailureNotice } from '@/components/FailureNotice';
 import { SPACE } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { RescueProps } from '../hooks/useRescue';
 import { ChoiceButton } from './ChoiceButton';
 import { QuickSteps } from './QuickSteps';
 
-const PINNED = 2;
-
 export function ActionBar({ rescue }: RescueProps): ReactElement {
   const { t } = useTranslation();
-  const wide = useIsWide();
+  const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
+  const pinnedCount = isNarrow ? 1 : 2;
   const choices = rescue.choices.filter(
     choice => choice.place !== 'besideCall'
   );
-  const pinned = choices.filter(choice => !choice.place).slice(0, PINNED);
+  const pinned = choices.filter(choice => !choice.place).slice(0, pinnedCount);
   const rest = choices
     .filter(choice => !pinned.includes(choice))
     .map(choice => choice.action);
-  const crowded = rest.length > 0 && !wide;
+  const hidesIcons = rest.length > 0 && !isWide;
   const { error } = rescue.actions;
   return (
     <>
       {/* A lost race brings the present state with it, which says it better. */}
       {!error?.emergency && <FailureNotice error={error} />}
-      {rescue.can.addStep && <QuickSteps rescue={rescue} />}
+      {!isNarrow && <QuickSteps rescue={rescue} />}
       <View style={styles.row}>
         {pinned.map((choice, index) => (
           <ChoiceButton
@@ -37,7 +38,7 @@ export function ActionBar({ rescue }: RescueProps): ReactElement {
             mode={
               index === 0 && !choice.confirm ? 'contained' : 'contained-tonal'
             }
-            icon={crowded ? undefined : choice.icon}
+            icon={hidesIcons ? undefined : choice.icon}
             style={styles.choice}
           />
         ))}
@@ -56,6 +57,6 @@ export function ActionBar({ rescue }: RescueProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  choice: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
 });

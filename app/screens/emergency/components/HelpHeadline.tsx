@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { Title } from '@/components/Title';
 import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { headlineOf } from '../headline';
@@ -27,9 +28,7 @@ export function HelpHeadline({ rescue }: RescueProps): ReactElement {
     >
       <Icon source={icon} size={32} color={color} />
       <View style={styles.words}>
-        <Text variant="titleLarge" style={[styles.title, { color }]}>
-          {title}
-        </Text>
+        <Title style={[styles.title, { color }]}>{title}</Title>
         {details.map(detail => (
           <Text key={detail} variant="bodyMedium" style={{ color }}>
             {detail}
@@ -52,5 +51,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   words: { flex: 1 },
-  title: { fontSize: 19, lineHeight: 24, fontWeight: '700' },
+  title: { fontSize: 19, lineHeight: 24 },
 });

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { Button } from '@/components/Button';
+import { SplitRow } from '@/components/SplitRow';
+import { Title } from '@/components/Title';
 import type { IconName } from '@/constants/icons';
 import {
   RADIUS,
@@ -11,6 +13,7 @@ import {
   type Tone,
 } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSettled } from '@/hooks/useSettled';
 
 export interface LineAction {
@@ -36,34 +39,41 @@ export function Line({
   action,
 }: Props): ReactElement {
   const { colors, tones } = useAppTheme();
+  const isNarrow = useIsNarrow();
   const { soft, onSoft: color } = tones[tone];
   const settled = useSettled(action ? action.label : '');
   useAnnouncement(title);
+  const button = action && (
+    <Button
+      mode="outlined"
+      tone={tone}
+      disabled={!settled}
+      loading={action.loading}
+      onPress={action.onPress}
+      style={[
+        styles.button,
+        !isNarrow && styles.inlineButton,
+        { backgroundColor: colors.surface },
+      ]}
+    >
+      {action.label}
+    </Button>
+  );
   return (
     <View style={[styles.line, { backgroundColor: soft }]}>
       <Icon source={icon} size={24} color={color} />
-      <View role="status" style={styles.words}>
-        <Text variant="titleSmall" style={[styles.title, { color }]}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="bodySmall" style={{ color }}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      {action && (
-        <Button
-          mode="outlined"
-          tone={tone}
-          disabled={!settled}
-          loading={action.loading}
-          onPress={action.onPress}
-          style={[styles.button, { backgroundColor: colors.surface }]}
-        >
-          {action.label}
-        </Button>
-      )}
+      <SplitRow trailing={button}>
+        <View role="status">
+          <Title variant="titleSmall" style={{ color }}>
+            {title}
+          </Title>
+          {detail ? (
+            <Text variant="bodySmall" style={{ color }}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+      </SplitRow>
     </View>
   );
 }
@@ -78,11 +88,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md,
     borderRadius: RADIUS,
   },
-  words: { flex: 1, paddingRight: SPACE.xs },
-  title: { fontWeight: '700' },
-  button: {
-    maxWidth: '40%',
-    paddingHorizontal: SPACE.md,
-    borderRadius: SPACE.sm,
-  },
+  button: { paddingHorizontal: SPACE.md, borderRadius: SPACE.sm },
+  inlineButton: { maxWidth: '45%' },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { IconAction } from '@/components/IconAction';
 import { Muted } from '@/components/Muted';
+import { Title } from '@/components/Title';
 import { SPACE, TARGET } from '@/constants/theme';
 import type { RescueProps } from '../hooks/useRescue';
 
@@ -13,12 +13,12 @@ export function Place({ rescue }: RescueProps): ReactElement {
   return (
     <View style={styles.place}>
       <View style={styles.words}>
-        <Text
+        <Title
           variant={note.length > 24 ? 'titleMedium' : 'titleLarge'}
           style={styles.note}
         >
           {note || siteName}
-        </Text>
+        </Title>
         {note ? <Muted>{siteName}</Muted> : null}
       </View>
       {rescue.can.correctNote && (
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
   },
   words: { flex: 1 },
-  note: { letterSpacing: 0, fontWeight: '700' },
+  note: { letterSpacing: 0 },
 });

@@ -14,6 +14,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Call112Button } from '@/components/emergency/Call112Button';
 import { Heading } from '@/components/Heading';
 import { Muted } from '@/components/Muted';
+import { Title } from '@/components/Title';
 import { BAND, SPACE, useAppTheme } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 
@@ -58,12 +59,9 @@ export function EntryFrame({ title, lead, children }: Props): ReactElement {
               style={styles.mark}
             />
             <View style={styles.fill}>
-              <Text
-                variant="headlineMedium"
-                style={[styles.onBand, styles.name]}
-              >
+              <Title variant="headlineMedium" style={styles.onBand}>
                 Aidbell
-              </Text>
+              </Title>
               <Text variant="bodyMedium" style={styles.onBand}>
                 {t('entry.tagline')}
               </Text>
@@ -115,7 +113,6 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center' },
   mark: { width: 56, height: 56 },
   onBand: { color: BAND.text },
-  name: { fontWeight: '700' },
   slant: { marginTop: -1, marginBottom: SPACE.lg },
   titles: { gap: SPACE.xs },
   urgent: { marginTop: 'auto', paddingTop: SPACE.lg, gap: SPACE.sm },

@@ -31,7 +31,7 @@ export function DesktopHome({ draft }: { draft: SosDraft }): ReactElement {
       <View style={styles.columns}>
         <View style={styles.sos}>
           <WhereFields draft={draft} />
-          <LevelGrid chosen={draft.level} onPick={draft.pick} />
+          <LevelGrid selected={draft.level} onSelect={draft.pick} />
           <SendBar draft={draft} />
         </View>
         <View style={styles.side}>

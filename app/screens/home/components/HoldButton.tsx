@@ -9,7 +9,9 @@ import {
 } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Title } from '@/components/Title';
 import { RADIUS, SPACE, useAppTheme } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useHold } from '../hooks/useHold';
 import type { SosDraft } from '../hooks/useSosDraft';
 
@@ -23,6 +25,7 @@ export function HoldButton({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useAppTheme();
+  const isNarrow = useIsNarrow();
   const [asking, setAsking] = useState(false);
   const { phase, progress, handlers, browserProps } = useHold(send, () =>
     setAsking(!!level && !sending)
@@ -56,22 +59,19 @@ export function HoldButton({
           style={[styles.bar, { width, backgroundColor: color }]}
         />
         <View style={styles.face}>
-          {sending ? (
-            <ActivityIndicator aria-hidden color={color} />
-          ) : (
+          {sending && <ActivityIndicator aria-hidden color={color} />}
+          {!sending && !isNarrow && (
             <Icon source="gesture-tap-hold" size={28} color={color} />
           )}
-          <View style={styles.words}>
-            <Text
-              variant={level ? 'titleLarge' : 'titleMedium'}
-              style={[level && styles.title, { color }]}
-            >
+          <View style={styles.text}>
+            <Title style={[level ? styles.title : styles.prompt, { color }]}>
               {title}
-            </Text>
+            </Title>
             {level && (
               <Text
                 variant="bodyMedium"
-                numberOfLines={1}
+                numberOfLines={phase === 'releasedEarly' ? undefined : 1}
+                maxFontSizeMultiplier={1.5}
                 aria-live="polite"
                 style={{ color }}
               >
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 64,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
     overflow: 'hidden',
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     pointerEvents: 'none',
   },
-  words: { flexShrink: 1 },
-  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  text: { flexShrink: 1 },
+  title: { fontSize: 19, lineHeight: 26 },
+  prompt: { fontSize: 16, lineHeight: 24, fontWeight: '500' },
 });

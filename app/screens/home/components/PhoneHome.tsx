@@ -1,18 +1,29 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { pageStyle } from '@/components/Page';
 import { SPACE } from '@/constants/theme';
-import { useRoom } from '../hooks/useRoom';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useHeightClass } from '../hooks/useHeightClass';
 import type { SosDraft } from '../hooks/useSosDraft';
+import { AddressButton } from './AddressButton';
 import { BannerSlot } from './BannerSlot';
 import { LevelGrid } from './LevelGrid';
 import { SendBar } from './SendBar';
 import { WhereFields } from './WhereFields';
 
-/** The hold button is outside the scroller, which would steal a drifting thumb. */
-export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
-  const cramped = useRoom() === 'cramped';
-  const levels = <LevelGrid chosen={draft.level} onPick={draft.pick} />;
+interface Props {
+  draft: SosDraft;
+  /** Rendered at the end of the scroll view. */
+  children?: ReactNode;
+}
+
+/** SendBar is outside the scroll view, whose pan gesture would cancel a hold. */
+export function PhoneHome({ draft, children }: Props): ReactElement {
+  const isNarrow = useIsNarrow();
+  // When the form overflows, the levels come first so that they stay visible.
+  const overflows = useHeightClass() === 'extraSmall' || isNarrow;
+  const levels = <LevelGrid selected={draft.level} onSelect={draft.pick} />;
+  const addressButton = <AddressButton draft={draft} />;
   return (
     <>
       <ScrollView
@@ -21,12 +32,14 @@ export function PhoneHome({ draft }: { draft: SosDraft }): ReactElement {
         contentContainerStyle={styles.form}
       >
         <BannerSlot draft={draft} />
-        {cramped && levels}
+        {overflows && levels}
         <WhereFields draft={draft} />
-        {!cramped && levels}
+        {!overflows && levels}
+        {isNarrow && addressButton}
+        {children}
       </ScrollView>
-      <View style={styles.pinned}>
-        <SendBar draft={draft} />
+      <View style={styles.footer}>
+        <SendBar draft={draft} secondaryAction={!isNarrow && addressButton} />
       </View>
     </>
   );
@@ -39,7 +52,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.sm,
     paddingBottom: 0,
   },
-  pinned: {
+  footer: {
     ...pageStyle(),
     flexGrow: 0,
     paddingTop: SPACE.sm,

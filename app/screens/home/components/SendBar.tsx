@@ -1,39 +1,34 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
 import { Call112Button } from '@/components/emergency/Call112Button';
 import { SPACE, useAppTheme } from '@/constants/theme';
-import { useIsWide } from '@/hooks/useIsWide';
 import type { SosDraft } from '../hooks/useSosDraft';
 import { HoldButton } from './HoldButton';
 
-export function SendBar({ draft }: { draft: SosDraft }): ReactElement {
-  const { t } = useTranslation();
-  const wide = useIsWide();
-  const urgent = draft.level === 'unconscious';
+interface Props {
+  draft: SosDraft;
+  /** Rendered beside Call 112, except for Unconscious, where that is full-width. */
+  secondaryAction?: ReactNode;
+}
+
+export function SendBar({ draft, secondaryAction }: Props): ReactElement {
+  const isUrgent = draft.level === 'unconscious';
   const { soft, text } = useAppTheme().tones.danger;
   // Not filled: two red buttons would be mistaken for each other.
-  const prompt = { backgroundColor: soft, borderColor: text, borderWidth: 2 };
-  const showCard = (): void => draft.showCard({ failed: false });
+  const urgentStyle = {
+    backgroundColor: soft,
+    borderColor: text,
+    borderWidth: 2,
+  };
   return (
     <View style={styles.bar}>
       <HoldButton draft={draft} />
       <View style={styles.row}>
         <Call112Button
-          onDialled={showCard}
-          style={[styles.call, urgent && prompt]}
+          onDialled={() => draft.showCard({ failed: false })}
+          style={[styles.call, isUrgent && urgentStyle]}
         />
-        {!urgent && !wide && (
-          <Button
-            mode="outlined"
-            tone="neutral"
-            icon="map-marker"
-            onPress={showCard}
-          >
-            {t('home.call.address')}
-          </Button>
-        )}
+        {!isUrgent && secondaryAction}
       </View>
     </View>
   );

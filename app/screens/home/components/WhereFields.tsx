@@ -6,8 +6,9 @@ import { Select } from '@/components/Select';
 import { TextField } from '@/components/TextField';
 import { SPACE } from '@/constants/theme';
 import { LIMITS } from '@/contract/limits';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useRoom } from '../hooks/useRoom';
+import { useHeightClass } from '../hooks/useHeightClass';
 import type { SosDraft } from '../hooks/useSosDraft';
 
 export function WhereFields({
@@ -16,8 +17,10 @@ export function WhereFields({
   draft: SosDraft;
 }): ReactElement {
   const { t } = useTranslation();
-  const wide = useIsWide();
-  const stacked = useRoom() === 'ample' && !wide;
+  const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
+  const isTallPhone = useHeightClass() === 'large' && !isWide;
+  const stacked = isNarrow || isTallPhone;
   return (
     <>
       <View style={[styles.fields, !stacked && styles.row]}>

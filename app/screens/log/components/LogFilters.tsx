@@ -8,6 +8,7 @@ import { SiteFilter } from '@/components/SiteFilter';
 import { LEVEL_ICONS, SPACE } from '@/constants/theme';
 import type { LogFilter } from '@/contract/log';
 import { LEVELS, STATUSES } from '@/contract/vocabulary';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsWide } from '@/hooks/useIsWide';
 
 interface Props {
@@ -19,6 +20,7 @@ interface Props {
 export function LogFilters({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
+  const selectStyle = useIsNarrow() ? styles.long : styles.short;
   const [open, setOpen] = useState(false);
   const inUse = [
     filter.siteId,
@@ -71,7 +73,7 @@ export function LogFilters({ filter, onChange }: Props): ReactElement {
             ]}
             value={filter.level}
             onChange={level => onChange({ ...filter, level })}
-            style={styles.short}
+            style={selectStyle}
           />
           <Select
             label={t('log.status')}
@@ -84,7 +86,7 @@ export function LogFilters({ filter, onChange }: Props): ReactElement {
             ]}
             value={filter.status}
             onChange={status => onChange({ ...filter, status })}
-            style={styles.short}
+            style={selectStyle}
           />
           <PeriodFilter
             value={filter}

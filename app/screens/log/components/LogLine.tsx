@@ -11,6 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import type { LogRow } from '@/contract/log';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 const COLUMNS = [
   'date',
@@ -42,7 +43,7 @@ export function LogHeadings(): ReactElement {
   );
 }
 
-/** Six cells in a line on a desktop; on a phone, in three lines of two. */
+/** Six cells: one row when wide, one column when narrow, otherwise 3 × 2. */
 export const LogLine = memo(function LogLine({
   row,
   wide,
@@ -54,6 +55,7 @@ export const LogLine = memo(function LogLine({
   const { colors } = useAppTheme();
   const format = useFormat();
   const navigation = useNavigation();
+  const cells = useIsNarrow() ? stackedCells : pairedCells;
 
   const date = format.dateTime(row.createdAt);
   const duration =
@@ -61,13 +63,13 @@ export const LogLine = memo(function LogLine({
       ? null
       : format.duration(row.durationSeconds * 1000);
   const level = (
-    <View style={[styles.tags, wide ? widths.level : styles.left]}>
+    <View style={[styles.tags, wide ? widths.level : cells.first]}>
       <LevelBadge level={row.level} />
       {row.drill && <DrillBadge />}
     </View>
   );
   const outcome = (
-    <View style={wide ? widths.outcome : styles.left}>
+    <View style={wide ? widths.outcome : cells.first}>
       {row.outcome ? (
         <Text variant="bodyMedium">
           {t(`vocabulary.outcome.${row.outcome}`)}
@@ -106,19 +108,19 @@ export const LogLine = memo(function LogLine({
         </>
       ) : (
         <>
-          <View style={styles.pair}>
+          <View style={cells.pair}>
             {level}
-            <Muted style={styles.right}>{date}</Muted>
+            <Muted style={cells.second}>{date}</Muted>
           </View>
-          <View style={styles.pair}>
-            <Text variant="titleSmall" style={[styles.left, styles.strong]}>
+          <View style={cells.pair}>
+            <Text variant="titleSmall" style={[cells.first, styles.strong]}>
               {row.siteName}
             </Text>
-            <Muted style={styles.right}>{row.handlerName}</Muted>
+            <Muted style={cells.second}>{row.handlerName}</Muted>
           </View>
-          <View style={styles.pair}>
+          <View style={cells.pair}>
             {outcome}
-            <Muted style={styles.right}>{duration}</Muted>
+            <Muted style={cells.second}>{duration}</Muted>
           </View>
         </>
       )}
@@ -135,6 +137,22 @@ const widths = StyleSheet.create({
   duration: { flex: 2, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 
+const pairedCells = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  first: { flex: 1 },
+  second: {
+    maxWidth: '45%',
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
+});
+
+const stackedCells = StyleSheet.create({
+  pair: { gap: SPACE.xs },
+  first: {},
+  second: {},
+});
+
 const styles = StyleSheet.create({
   line: {
     minHeight: TARGET,
@@ -144,9 +162,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   across: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  left: { flex: 1 },
-  right: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
   strong: { fontWeight: '700' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
 });

@@ -14,6 +14,7 @@ import { Panel } from '@/components/Panel';
 import { LEVEL_ICONS, SPACE } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsWide } from '@/hooks/useIsWide';
 import { reportFacts } from '../reportFacts';
 import { ReportActions } from './ReportActions';
@@ -22,6 +23,7 @@ export function Report({ emergency }: { emergency: Emergency }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useIsWide();
+  const factWidth = useIsNarrow() ? '100%' : '50%';
   const navigation = useNavigation();
   const { id, level, status, drill, closedAt, visibility } = emergency;
 
@@ -65,7 +67,10 @@ export function Report({ emergency }: { emergency: Emergency }): ReactElement {
             {drill && <DrillBadge />}
             <View style={styles.facts}>
               {reportFacts(emergency, t, format).map(fact => (
-                <View key={fact.label} style={styles.fact}>
+                <View
+                  key={fact.label}
+                  style={[styles.fact, { width: factWidth }]}
+                >
                   <Fact {...fact} />
                 </View>
               ))}
@@ -93,5 +98,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md },
-  fact: { width: '50%', paddingRight: SPACE.md },
+  fact: { paddingRight: SPACE.md },
 });

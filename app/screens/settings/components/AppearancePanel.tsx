@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '@/components/ChoiceChips';
 import { Panel } from '@/components/Panel';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAppearance } from '@/contexts/AppearanceContext';
 
 export function AppearancePanel(): ReactElement {
@@ -9,7 +9,7 @@ export function AppearancePanel(): ReactElement {
   const { scheme, language } = useAppearance();
   return (
     <Panel icon="theme-light-dark" title={t('settings.display')}>
-      <ChoiceChips
+      <SegmentedControl
         label={t('settings.appearance')}
         options={scheme.choices.map(value => ({
           value,
@@ -18,7 +18,7 @@ export function AppearancePanel(): ReactElement {
         value={scheme.value}
         onChange={scheme.choose}
       />
-      <ChoiceChips
+      <SegmentedControl
         label={t('settings.language')}
         options={language.choices.map(value => ({
           value,

@@ -9,6 +9,7 @@ import { ResponderCounts } from '@/components/emergency/ResponderCounts';
 import { timelineEntries } from '@/components/emergency/timelineEntries';
 import { Timer } from '@/components/emergency/Timer';
 import { Muted } from '@/components/Muted';
+import { Title } from '@/components/Title';
 import { Touchable } from '@/components/Touchable';
 import { LEVEL_ICONS, RADIUS, SPACE, useAppTheme } from '@/constants/theme';
 import type { Emergency } from '@/contract/emergency';
@@ -52,9 +53,7 @@ export const EmergencyCard = memo(function EmergencyCard({
         <View style={styles.body}>
           {drill && <DrillBadge />}
           <View>
-            <Text variant="titleLarge" style={styles.site}>
-              {siteName}
-            </Text>
+            <Title>{siteName}</Title>
             {note ? <Text variant="bodyLarge">{note}</Text> : null}
           </View>
           <Progress emergency={emergency} />
@@ -91,7 +90,6 @@ const styles = StyleSheet.create({
   },
   level: { flexGrow: 1, flexShrink: 1, flexBasis: 120, fontWeight: '700' },
   body: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.md },
-  site: { fontWeight: '700' },
   latest: {
     marginTop: 'auto',
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Muted } from '@/components/Muted';
+import { Title } from '@/components/Title';
 import { SPACE, useAppTheme } from '@/constants/theme';
 import type { Figures } from '@/contract/reports';
 import { useSeconds } from '../hooks/useSeconds';
@@ -30,12 +31,9 @@ export function ResponseTimes({ figures }: { figures: Figures }): ReactElement {
           <View style={styles.pair}>
             {(['median', 'p90'] as const).map(measure => (
               <View key={measure} accessible style={styles.measure}>
-                <Text
-                  variant="titleLarge"
-                  style={[styles.value, { color: tones.primary.text }]}
-                >
+                <Title style={[styles.value, { color: tones.primary.text }]}>
                   {seconds(figures[stage][measure])}
-                </Text>
+                </Title>
                 <Muted variant="bodySmall">{t(`reports.${measure}`)}</Muted>
               </View>
             ))}
@@ -51,5 +49,5 @@ const styles = StyleSheet.create({
   stage: { gap: SPACE.xs },
   pair: { flexDirection: 'row', gap: SPACE.md },
   measure: { flex: 1 },
-  value: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  value: { fontVariant: ['tabular-nums'] },
 });
