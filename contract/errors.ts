@@ -19,6 +19,8 @@ export const ERROR_STATUS = {
   lastAdministrator: 409,
   lastSite: 409,
   siteInEmergency: 409,
+  schoolHasStaff: 409,
+  schoolInEmergency: 409,
   expired: 410,
   tooLarge: 413,
   tooManyTries: 429,

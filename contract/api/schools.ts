@@ -28,6 +28,11 @@ export const schoolsApi = {
     body: schoolBody.partial(),
     reply: schoolSchema,
   },
+  'DELETE /school': {
+    summary: 'Close a school whose only member is the caller',
+    access: 'admin',
+    reply: meSchema,
+  },
   'GET /time-zones': {
     summary: 'The time zones that a school can choose from',
     access: 'admin',

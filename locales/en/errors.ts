@@ -16,6 +16,8 @@ export default {
     'At least one administrator must remain. Make someone else an administrator first.',
   lastSite: 'The last site cannot be archived.',
   siteInEmergency: 'This site has an active emergency. Close it first.',
+  schoolHasStaff: 'A school with other staff cannot be closed.',
+  schoolInEmergency: 'An emergency is still active. End it first.',
   expired: 'The request arrived too late and was not carried out.',
   tooLarge: 'That is too large to send.',
   tooManyTries: 'Too many tries. Wait a few minutes, then try again.',

@@ -10,4 +10,11 @@ export default {
     'Shifts keep their hours, in the new zone. Who is on duty may change at once.',
   invite: 'Invite code',
   inviteHelp: 'Show, share or replace it',
+  close: {
+    action: 'Close school',
+    help: 'Created by mistake? Close it to join another school.',
+    title: 'Close {{name}}?',
+    message:
+      'You leave the school, and nobody can join it or read its Log again. This cannot be undone.',
+  },
 };

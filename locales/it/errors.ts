@@ -16,6 +16,8 @@ export default {
     'Deve restare almeno un amministratore. Prima nominane un altro.',
   lastSite: 'L’ultima sede non può essere archiviata.',
   siteInEmergency: 'In questa sede c’è un’emergenza in corso. Prima chiudila.',
+  schoolHasStaff: 'Una scuola con altro personale non può essere chiusa.',
+  schoolInEmergency: 'C’è ancora un’emergenza in corso. Prima concludila.',
   expired: 'La richiesta è arrivata troppo tardi e non è stata eseguita.',
   tooLarge: 'È troppo grande per essere inviato.',
   tooManyTries: 'Troppi tentativi. Aspetta qualche minuto e riprova.',

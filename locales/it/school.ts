@@ -10,4 +10,11 @@ export default {
     'I turni mantengono gli orari, nel nuovo fuso. Chi è in servizio può cambiare subito.',
   invite: 'Codice di invito',
   inviteHelp: 'Mostralo, condividilo o cambialo',
+  close: {
+    action: 'Chiudi la scuola',
+    help: 'L’hai creata per errore? Chiudila per entrare in un’altra scuola.',
+    title: 'Chiudere {{name}}?',
+    message:
+      'Lasci la scuola e nessuno potrà più entrarvi né leggerne il Registro. Non si può annullare.',
+  },
 };

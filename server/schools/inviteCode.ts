@@ -19,3 +19,11 @@ export function schoolWithCode(db: Db, code: string): string | undefined {
     code
   )?.id;
 }
+
+export function replaceInviteCode(db: Db, schoolId: string): void {
+  db.run(
+    'UPDATE schools SET inviteCode = ? WHERE id = ?',
+    newInviteCode(db),
+    schoolId
+  );
+}

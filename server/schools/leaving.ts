@@ -14,7 +14,7 @@ const MEMBER_DATA_TABLES = [
 ];
 
 /** The member's row and name stay, because past reports refer to them. */
-function eraseMemberData(db: Db, memberId: string): void {
+export function eraseMemberData(db: Db, memberId: string): void {
   db.run(
     `UPDATE members SET isAdmin = 0, roles = '[]', doNotDisturb = 0,
        doNotDisturbUntil = NULL WHERE id = ?`,

@@ -7,7 +7,8 @@ import type { Api } from '../http/api';
 import { limit } from '../http/limit';
 import { Refusal } from '../http/refusal';
 import { announceStaffChange, changeSchool } from './announce';
-import { newInviteCode } from './inviteCode';
+import { closeSchool } from './closing';
+import { replaceInviteCode } from './inviteCode';
 import { acceptInvitation, foundSchool, joinByCode } from './joining';
 import { deleteAccount, leaveSchool } from './leaving';
 import { schoolOf } from './rows';
@@ -66,6 +67,12 @@ export function schoolRoutes(api: Api, ctx: ServerContext): void {
     return school;
   });
 
+  api.on('DELETE /school', ({ userId, member }) => {
+    closeSchool(db, member);
+    live.emit([member], 'school.changed', { topics: ['me'] });
+    return describeMe(ctx, userId);
+  });
+
   // Phones have no such list of their own.
   api.on('GET /time-zones', () => ({
     rows: Intl.supportedValuesOf('timeZone'),
@@ -73,11 +80,7 @@ export function schoolRoutes(api: Api, ctx: ServerContext): void {
 
   api.on('POST /school/invite-code', ({ member }) => {
     db.transaction(() => {
-      db.run(
-        'UPDATE schools SET inviteCode = ? WHERE id = ?',
-        newInviteCode(db),
-        member.schoolId
-      );
+      replaceInviteCode(db, member.schoolId);
       recordChange(ctx, member, 'inviteCodeReplaced');
     });
     live.changed(member.schoolId, ['me'], 'administrators');

@@ -146,3 +146,18 @@ test('a removed member is signed out at once, and told why on return', async ({
   ).toBeVisible();
   await expectAccessible(later);
 });
+
+test('closing a school that was created by mistake leads to Join school', async ({
+  world,
+}) => {
+  const { head } = await world.school();
+  const page = await world.open(head, { path: '/admin/school' });
+
+  await page.getByRole('button', { name: /^Close school/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Close school' })
+    .click();
+
+  await expect(page.getByLabel('Invite code')).toBeVisible();
+});

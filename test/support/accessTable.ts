@@ -50,6 +50,7 @@ export function accessTable(ids) {
     'DELETE /auth/session': [SIGNED_IN],
     'GET /me': [SIGNED_IN],
     'PATCH /me': [SIGNED_IN, null, { doNotDisturb: true }],
+    'DELETE /school': ['401 401 ok 403 403 403 403 409'],
     'DELETE /me': [ALL_BUT_LAST_ADMINISTRATORS],
     'DELETE /me/membership': [ALL_BUT_LAST_ADMINISTRATORS],
     'POST /devices': [SIGNED_IN, null, { platform: 'web' }],

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe } from '@/hooks/useMe';
 import { useServerNow } from '@/hooks/useServerNow';
 import { InviteDialog } from '../staff/modals/InviteDialog';
+import { CloseSchoolCard } from './components/CloseSchoolCard';
 import { SchoolDialog } from './modals/SchoolDialog';
 
 function SchoolClock(): ReactElement {
@@ -58,6 +59,7 @@ export default function SchoolSection(): ReactElement {
         subtitle={t('school.inviteHelp')}
         onPress={() => setInviting(true)}
       />
+      <CloseSchoolCard />
       {editing && <SchoolDialog onClose={() => setEditing(false)} />}
       {inviting && <InviteDialog onClose={() => setInviting(false)} />}
     </Page>
