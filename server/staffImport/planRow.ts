@@ -59,7 +59,7 @@ function describe(
 
 /** Works out what a row would do to a school with these open sites and shifts. */
 export function createPlanner(sites: Site[], shifts: Shift[]): Planner {
-  const { siteNamed, shiftsIn } = createDirectory(sites, shifts);
+  const { findSite, matchShifts } = createDirectory(sites, shifts);
   const newcomer: Duties = {
     roles: [],
     mainSiteId: sites[0].id,
@@ -71,17 +71,19 @@ export function createPlanner(sites: Site[], shifts: Shift[]): Planner {
     if (person?.status === 'removed') return describe(entry, person, person);
     const before = person ?? newcomer;
     const site = entry.site
-      ? siteNamed(entry.site)
+      ? findSite(entry.site)
       : sites.find(({ id }) => id === before.mainSiteId);
     if (!site) return [problem(entry.row, 'siteUnknown', entry.site)];
 
-    const matches = entry.shifts ? shiftsIn(entry.shifts, site) : undefined;
+    const matches = entry.shifts ? matchShifts(entry.shifts, site) : undefined;
     const unknown = matches?.filter(({ shiftIds }) => !shiftIds.length);
     if (unknown?.length) {
       return unknown
         .slice(0, MOST_PROBLEMS_PER_CELL)
-        .map(match =>
-          problem(entry.row, 'shiftUnknown', match.name, match.site.name)
+        .map(({ shiftName, siteName }) =>
+          findSite(siteName)
+            ? problem(entry.row, 'shiftUnknown', shiftName, siteName)
+            : problem(entry.row, 'siteUnknown', siteName)
         );
     }
 

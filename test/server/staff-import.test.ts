@@ -150,6 +150,30 @@ test('a shift at another site is named with that site', async () => {
   ]);
 });
 
+test.each([
+  ['Evening (Villa)', { code: 'siteUnknown', value: 'Villa' }],
+  [
+    'Evening (Annex)',
+    { code: 'shiftUnknown', value: 'Evening', siteName: 'Annex' },
+  ],
+  [
+    'Evening (18-22)',
+    {
+      code: 'shiftUnknown',
+      value: 'Evening (18-22)',
+      siteName: 'Main building',
+    },
+  ],
+])('the unknown shift "%s" is reported as %j', async (cell, expected) => {
+  const { preview } = await start();
+
+  const { problems } = await preview(
+    `Name,Email,Shifts\nUgo,ugo@school.example,${cell}`
+  );
+
+  expect(problems).toMatchObject([expected]);
+});
+
 test('importing twice changes nothing', async () => {
   const { world, apply, staff } = await start();
   await apply(CLEAN);
