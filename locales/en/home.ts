@@ -3,7 +3,7 @@ export default {
     on: 'On shift',
     off: 'Off shift',
     none: 'No shifts',
-    until: '{{shift}}, until {{time}}',
+    until: 'Until {{time}} · {{shift}}',
     next: 'Next: {{when}}',
   },
   site: 'Site',

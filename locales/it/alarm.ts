@@ -3,7 +3,7 @@ export default {
   sos: 'SOS',
   several: '{{total}} allarmi',
   position: 'Allarme {{place}} di {{total}}',
-  another: "Un'altra emergenza, non quella che hai accettato.",
+  another: 'Un’altra emergenza, non quella che hai accettato.',
   from: 'Segnalata da {{name}}',
   role: {
     firstAid: 'Vieni a prestare soccorso',
@@ -25,8 +25,8 @@ export default {
   goAnyway: 'Vai se puoi, e riprova.',
   silence: 'Silenzia',
   news: {
-    label: "Novità su un'emergenza",
-    stopped: "L'allarme si è fermato",
+    label: 'Novità su un’emergenza',
+    stopped: 'L’allarme si è fermato',
     notNeeded: 'Il tuo intervento non serve più.',
     dismiss: 'Ho capito',
   },

@@ -3,7 +3,7 @@ export default {
     on: 'In turno',
     off: 'Fuori turno',
     none: 'Nessun turno',
-    until: '{{shift}}, fino alle {{time}}',
+    until: 'Fino alle {{time}} · {{shift}}',
     next: 'Prossimo: {{when}}',
   },
   site: 'Sede',
@@ -11,7 +11,7 @@ export default {
   shiftHere: 'Sei in turno qui',
   note: 'Luogo',
   noteHint: 'Niente nomi.',
-  levels: "Livello dell'SOS",
+  levels: 'Livello dell’SOS',
   alerts: {
     conscious: 'Primo soccorso',
     unconscious: 'Primo soccorso e DAE',
@@ -20,13 +20,13 @@ export default {
   },
   hold: {
     choose: 'Tocca un livello, poi premi qui',
-    send: "Tieni premuto per l'SOS",
+    send: 'Tieni premuto per l’SOS',
     length: '2 secondi · {{site}}',
     holding: 'Continua a premere…',
     released: 'Non inviato. Premi per 2 secondi.',
     sending: 'Invio in corso…',
     otherWay: 'Oppure attivalo una volta e conferma.',
-    question: "Inviare l'SOS?",
+    question: 'Inviare l’SOS?',
     confirm: 'Invia SOS',
   },
   call: {
@@ -36,7 +36,7 @@ export default {
     address: 'Indirizzo',
   },
   banner: {
-    wentOut: "L'allarme è partito",
+    wentOut: 'L’allarme è partito',
     wentOutDetail: 'I colleghi sono stati avvisati.',
     noAlarms: 'Non riceverai gli allarmi',
     allowNotifications: 'Tocca per attivare le notifiche.',

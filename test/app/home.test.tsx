@@ -137,7 +137,7 @@ test('a site other than that of the shift is pointed out, and the main site is b
   ];
   me.duty = { shiftIds: [uuid(30)], changesAt: '2027-03-10T13:00:00.000Z' };
   await renderApp({ me });
-  expect(screen.getByText('Morning, until 14:00')).toBeOnTheScreen();
+  expect(screen.getByText('Until 14:00 · Morning')).toBeOnTheScreen();
 
   await press('Site: Main building');
   fireEvent.press(screen.getByRole('radio', { name: /Annex/ }));
