@@ -16,7 +16,6 @@ export interface RecordingPush extends PushGateway {
   sends: RecordedPush[];
   /** From now on, sends to this handle are reported as failed. */
   failHandle(handle: string): void;
-  mendHandle(handle: string): void;
   /** Breaks `send` for every handle. */
   setFault(fault: Fault | null): void;
 }
@@ -43,7 +42,6 @@ export function createRecordingPush(): RecordingPush {
     },
     onDelivery: listener => void listeners.push(listener),
     failHandle: handle => void failing.add(handle),
-    mendHandle: handle => void failing.delete(handle),
     setFault(next) {
       fault = next;
     },

@@ -13,8 +13,8 @@ import { basename, join, resolve } from 'node:path';
 import { Phone } from '@/bench/support/phone';
 import { seedSchool } from '@/bench/support/seedSchool';
 import { installAidbell, keep, sosAt } from '../support/installation';
-import { eventually } from '../support/phone';
 import { states } from '../support/team';
+import { waitUntil } from '../support/waitUntil';
 
 const testAsRoot = process.getuid?.() === 0 ? test : test.skip;
 
@@ -91,7 +91,7 @@ test('an alert fails when a device is gone, or gives no receipt', async () => {
     await new Phone(aidbell.origin, school.staff[1]).connect()
   ).socket.pause();
   await raise('Gym');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(states((await active())[0])).toEqual({
       'Colleague 1': 'notified',
       'Colleague 2': 'failed',

@@ -5,8 +5,6 @@ import { createFakeDevice } from './fakeDevice';
 import { startFaultyProxy } from './faultyProxy';
 import { waitUntil } from './waitUntil';
 
-export { waitUntil as eventually };
-
 export const LINK = /^GET \/socket\.io/;
 export const SOS = /^POST \/emergencies$/;
 
