@@ -5,6 +5,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLinkState } from '@/hooks/useLinkState';
 import { Tag } from './Tag';
 
+/** The badge overlaps the content, which a larger one would cover. */
+const MAX_FONT_SCALE = 1.3;
+
 export function LinkBadge(): ReactElement {
   const { t } = useTranslation();
   const label =
@@ -12,7 +15,14 @@ export function LinkBadge(): ReactElement {
   useAnnouncement(label);
   return (
     <View aria-live="polite">
-      {label ? <Tag icon="wifi-off" tone="warning" label={label} /> : null}
+      {label ? (
+        <Tag
+          icon="wifi-off"
+          tone="warning"
+          label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
+      ) : null}
     </View>
   );
 }

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     borderRadius: SPACE.sm,
   },
-  compactRow: { width: 168, gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+  compactRow: { width: 172, gap: SPACE.sm, paddingRight: SPACE.sm },
   compactText: { textAlign: 'right', letterSpacing: 0 },
   text: { flexGrow: 1, flexShrink: 1 },
   indicator: { minWidth: TARGET, alignItems: 'center', pointerEvents: 'none' },

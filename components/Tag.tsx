@@ -9,6 +9,7 @@ interface Props {
   label: string;
   tone?: Tone;
   solid?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A state, shown by icon and word so that colour never carries it alone. */
@@ -17,6 +18,7 @@ export function Tag({
   label,
   tone = 'neutral',
   solid,
+  maxFontSizeMultiplier,
 }: Props): ReactElement {
   const colors = useAppTheme().tones[tone];
   const color = solid ? colors.onSolid : colors.onSoft;
@@ -28,7 +30,11 @@ export function Tag({
       ]}
     >
       <Icon source={icon} size={16} color={color} />
-      <Text variant="labelMedium" style={[styles.label, { color }]}>
+      <Text
+        variant="labelMedium"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
     </View>
