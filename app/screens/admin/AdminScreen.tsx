@@ -27,6 +27,13 @@ export default function AdminScreen({
   const defaultSection = isWide ? 'overview' : undefined;
   const section = isSection(sectionParam) ? sectionParam : defaultSection;
 
+  function pushSection(next: AdminSection): void {
+    // The second press of a double tap arrives after the menu has lost focus.
+    if (navigation.isFocused()) {
+      navigation.push('AdminSection', { section: next });
+    }
+  }
+
   if (!section) {
     return (
       <Screen
@@ -34,9 +41,7 @@ export default function AdminScreen({
         title={t('common.tabs.Admin')}
         subtitle={school.name}
       >
-        <SectionGrid
-          onOpen={next => navigation.push('AdminSection', { section: next })}
-        />
+        <SectionGrid onOpen={pushSection} />
       </Screen>
     );
   }
