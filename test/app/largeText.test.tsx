@@ -54,6 +54,16 @@ describe('Home at a font scale of 2', () => {
     expect(screen.getByText('What to tell 112')).toBeOnTheScreen();
   });
 
+  test('warns the requester that nobody has answered', async () => {
+    await renderApp({
+      emergencies: [{ ...ownEmergency, notices: ['nobodyAnswered'] }],
+    });
+
+    expect(
+      screen.getByText('Nobody has answered – call 112')
+    ).toBeOnTheScreen();
+  });
+
   test('shows a banner’s detail in a dialog', async () => {
     await renderApp({ problems: ['permission'] });
 

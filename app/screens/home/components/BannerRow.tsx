@@ -5,9 +5,12 @@ import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE, TARGET, useAppTheme } from '@/constants/theme';
 import type { Banner } from '../hooks/useBanners';
 
+/** At a font scale of 2, this fits three lines of a clipped title. */
+const MAX_CLIPPED_TITLE_SCALE = 1.5;
+
 interface Props {
   banner: Banner;
-  /** Keeps to two lines, so that every banner is equally high. */
+  /** Truncates the text, so that every banner has the same height. */
   clipped?: boolean;
 }
 
@@ -15,30 +18,38 @@ export function BannerRow({
   banner: { icon, tone, solid, title, detail, onPress },
   clipped,
 }: Props): ReactElement {
-  const colors = useAppTheme().tones[tone];
+  const { tones, fonts } = useAppTheme();
+  const colors = tones[tone];
   const { fontScale } = useWindowDimensions();
   const [backgroundColor, color] = solid
     ? [colors.solid, colors.onSolid]
     : [colors.soft, colors.onSoft];
-  const lines = clipped ? (detail ? 1 : 2) : undefined;
+  const clippedHeight = TARGET * Math.max(1, fontScale);
+  const titleLineHeight =
+    fonts.titleSmall.lineHeight * Math.min(fontScale, MAX_CLIPPED_TITLE_SCALE);
+  const clippedLineCount = detail
+    ? 1
+    : Math.floor(clippedHeight / titleLineHeight);
+  const lineCount = clipped ? clippedLineCount : undefined;
   const style = [
     styles.banner,
-    clipped ? { minHeight: TARGET * Math.max(1, fontScale) } : styles.roomy,
+    clipped ? { minHeight: clippedHeight } : styles.unclipped,
     { backgroundColor },
   ];
   const content = (
     <>
       <Icon source={icon} size={24} color={color} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text
           variant="titleSmall"
-          numberOfLines={lines}
+          numberOfLines={lineCount}
+          maxFontSizeMultiplier={clipped ? MAX_CLIPPED_TITLE_SCALE : undefined}
           style={[styles.title, { color }]}
         >
           {title}
         </Text>
         {detail ? (
-          <Text variant="bodySmall" numberOfLines={lines} style={{ color }}>
+          <Text variant="bodySmall" numberOfLines={lineCount} style={{ color }}>
             {detail}
           </Text>
         ) : null}
@@ -64,7 +75,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     borderRadius: RADIUS,
   },
-  roomy: { minHeight: 58, paddingVertical: SPACE.sm },
-  words: { flex: 1 },
+  unclipped: { minHeight: 58, paddingVertical: SPACE.sm },
+  text: { flex: 1 },
   title: { fontWeight: '700', letterSpacing: 0 },
 });

@@ -38,7 +38,7 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
       navigation.navigate('Tabs', { screen: 'Settings' });
   }
 
-  function about({
+  function createEmergencyBanner({
     id,
     level,
     siteName,
@@ -62,16 +62,18 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
     };
   }
 
-  /** Those who have left the live screen must still learn that help is not coming. */
-  function aboutMine(emergency: Emergency): Banner {
-    const banner = about(emergency);
+  /** Uses the emergency's first notice, if any, as the title, which is always shown. */
+  function createOwnEmergencyBanner(emergency: Emergency): Banner {
+    const banner = createEmergencyBanner(emergency);
     const [notice] = emergency.notices;
     if (!notice) return banner;
     const context = emergency.drill ? 'drill' : undefined;
+    const title = t(`emergency.notice.${notice}`, { context });
     return {
       ...banner,
       solid: true,
-      detail: t(`emergency.notice.${notice}`, { context }),
+      title: emergency.drill ? t('emergency.drillTitle', { title }) : title,
+      detail: undefined,
     };
   }
 
@@ -97,7 +99,7 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
       detail: t('home.banner.wentOutDetail'),
       onPress: () => follow(wentOut),
     },
-    ...mine.map(aboutMine),
+    ...mine.map(createOwnEmergencyBanner),
     !notificationsAllowed && {
       key: 'noAlarms',
       icon: 'bell-off',
@@ -118,7 +120,9 @@ export function useBanners({ wentOut, follow }: SosDraft): Banner[] {
       detail: t('home.banner.unblockSound'),
       onPress: () => void mend('soundBlocked'),
     },
-    ...newestFirst.filter(each => !mine.includes(each)).map(about),
+    ...newestFirst
+      .filter(each => !mine.includes(each))
+      .map(createEmergencyBanner),
     (!hasNetwork || link === 'reconnecting' || !!failure) && {
       key: 'unknown',
       icon: 'wifi-off',
