@@ -105,16 +105,20 @@ test.each([
     takenByName: null,
     doneAt: null,
   }));
-  await renderLiveScreen(
-    raised({ level: 'unconscious', jobs, notices: [notice] })
-  );
+  const emergency = raised({ level: 'unconscious', jobs });
+  const { server } = await renderLiveScreen(emergency);
+
+  await announce(server, { ...emergency, version: 2, notices: [notice] });
+
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
 test('a drill never offers to dial 112, even when nobody answers', async () => {
-  await renderLiveScreen(
-    raised({ drill: true, level: 'unconscious', notices: ['nobodyAnswered'] })
-  );
+  const drill = raised({ drill: true, level: 'unconscious' });
+  const { server } = await renderLiveScreen(drill);
+
+  await announce(server, { ...drill, version: 2, notices: ['nobodyAnswered'] });
+
   expect(screen.getByText(/^DRILL/)).toBeOnTheScreen();
   expect(screen.getByText('Nobody has answered')).toBeOnTheScreen();
   expect(screen.queryByText(/112/)).toBeNull();
