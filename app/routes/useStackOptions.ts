@@ -1,8 +1,8 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useAppTheme } from '@/constants/theme';
 
 export function useStackOptions(): NativeStackNavigationOptions {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useAppTheme().animation.scale === 0;
   return {
     headerShown: false,
     animation: isMotionReduced ? 'none' : 'default',

@@ -1,5 +1,6 @@
 import type { Member } from '@/contract/member';
 import type { Db } from '../database/db';
+import { activeIds } from '../emergencies/sql';
 import { Refusal } from '../http/refusal';
 import { replaceInviteCode } from './inviteCode';
 import { eraseMemberData } from './leaving';
@@ -17,11 +18,7 @@ function requireUnusedSchool(db: Db, { id, schoolId }: Member): void {
       'The school has other active or invited members.'
     );
   }
-  const activeEmergency = db.get(
-    'SELECT 1 FROM emergencies WHERE schoolId = ? AND closedAt IS NULL',
-    schoolId
-  );
-  if (activeEmergency) {
+  if (activeIds(db, schoolId).length > 0) {
     throw new Refusal(
       'schoolInEmergency',
       'The school has an active emergency.'

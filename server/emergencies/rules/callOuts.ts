@@ -54,6 +54,11 @@ export function isSilencedDrill({ milestones }: Rescue): boolean {
   return milestones.some(({ type }) => type === 'drillGaveWay');
 }
 
+/** Whether a responder who is no longer coming may be replaced by a new call-out. */
+export function mayCallReplacement(rescue: Rescue): boolean {
+  return rescue.emergency.allClearAt === null && !isSilencedDrill(rescue);
+}
+
 export function alertsOf({ alerts }: Rescue, callOut: CallOutRow): AlertRow[] {
   return alerts.filter(alert => alert.callOutId === callOut.id);
 }

@@ -1,7 +1,7 @@
 import { isActive } from '@/contract/rescueRules';
 import type { AlertState } from '@/contract/vocabulary';
 import type { Draft } from '../draft';
-import { hasOpenCallOut, isSilencedDrill } from './callOuts';
+import { hasOpenCallOut, mayCallReplacement } from './callOuts';
 import { startRelief } from './calls';
 import { recordWithdrawal } from './withdrawal';
 
@@ -37,10 +37,10 @@ function withdrawMember(draft: Draft, memberId: string): void {
 
 function relieveFormerHandler(draft: Draft): void {
   const { rescue } = draft;
-  const { handlerId, allClearAt } = rescue.emergency;
+  const { handlerId } = rescue.emergency;
   if (!handlerId || !isFormerMember(draft, handlerId)) return;
   if (hasOpenCallOut(rescue, 'relief')) return;
-  if (allClearAt !== null || isSilencedDrill(rescue)) return;
+  if (!mayCallReplacement(rescue)) return;
   draft.mark('calledRelief');
   startRelief(draft, handlerId);
 }

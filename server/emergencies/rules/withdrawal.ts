@@ -1,6 +1,6 @@
 import type { Draft } from '../draft';
 import type { Rescue } from '../record';
-import { alertsOf, isSilencedDrill, startCallOut } from './callOuts';
+import { alertsOf, mayCallReplacement, startCallOut } from './callOuts';
 import { releaseJobs } from './jobs';
 
 /** The other kinds end in a handler or a job, which have their own rules. */
@@ -14,7 +14,7 @@ type RepeatableKind = (typeof REPEATABLE_CALL_OUTS)[number]['kind'];
 
 function isHelpStillNeeded(rescue: Rescue, kind: RepeatableKind): boolean {
   const { emergency, steps, milestones } = rescue;
-  if (emergency.allClearAt !== null || isSilencedDrill(rescue)) return false;
+  if (!mayCallReplacement(rescue)) return false;
   switch (kind) {
     case 'sos':
       return (
